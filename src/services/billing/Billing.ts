@@ -1,0 +1,5 @@
+import type { ProductId } from '@/domain/entitlements/products';
+
+export type Billing = {
+  getEntitlements: () => Promise<ProductId[]>;
+};

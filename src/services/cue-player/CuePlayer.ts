@@ -1,0 +1,4 @@
+export type CuePlayer = {
+  /** From 0 to 1. */
+  setVolume: (volume: number) => void;
+};

@@ -1,0 +1,20 @@
+export type Unsubscribe = () => void;
+export type Subscribe<Event> = (listener: (event: Event) => void) => Unsubscribe;
+
+export type Emitter<Event> = {
+  subscribe: Subscribe<Event>;
+  emit: (event: Event) => void;
+};
+
+export function createEmitter<Event>(): Emitter<Event> {
+  const listeners = new Set<(event: Event) => void>();
+  return {
+    subscribe: (listener) => {
+      listeners.add(listener);
+      return () => {
+        listeners.delete(listener);
+      };
+    },
+    emit: (event) => listeners.forEach((listener) => listener(event)),
+  };
+}

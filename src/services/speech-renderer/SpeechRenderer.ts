@@ -1,0 +1,3 @@
+export type SpeechRenderer = {
+  speakSample: (text: string, languageCode: string, volume: number) => Promise<void>;
+};
