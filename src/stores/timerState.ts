@@ -1,8 +1,8 @@
-import type { TimerConfig } from '@/domain/timer/timerPreset';
+import type { TimerSession } from '@/domain/timer/timerSession';
 
 export type TimerState = {
-  /** Null unless a timer is running or paused. */
-  session: { config: TimerConfig } | null;
+  /** Null unless a timer is running, paused, or playing its finish cue. */
+  session: TimerSession | null;
 };
 
 export const INITIAL_TIMER_STATE: TimerState = { session: null };

@@ -1,3 +1,7 @@
+import { clamp } from '@/domain/clamp';
+
+export const MAX_PRESET_NAME_LENGTH = 20;
+
 export type TimerConfig = {
   workSec: number;
   restSec: number;
@@ -22,3 +26,25 @@ export const TABATA_TIMER_CONFIG: TimerConfig = {
   prepareSec: 10,
   voice: true,
 };
+
+/** Returns the nearest integer in the range of `field`. NaN, from unparsable input, is the minimum. */
+export function clampTimerValue(field: keyof typeof TIMER_RANGES, value: number): number {
+  const { minimum, maximum } = TIMER_RANGES[field];
+  return Number.isNaN(value) ? minimum : clamp(Math.round(value), minimum, maximum);
+}
+
+/** Returns a valid configuration with no other fields, also when `config` is a preset. */
+export function clampTimerConfig(config: TimerConfig): TimerConfig {
+  return {
+    workSec: clampTimerValue('workSec', config.workSec),
+    restSec: clampTimerValue('restSec', config.restSec),
+    rounds: clampTimerValue('rounds', config.rounds),
+    prepareSec: clampTimerValue('prepareSec', config.prepareSec),
+    voice: config.voice,
+  };
+}
+
+export function areTimerConfigsEqual(first: TimerConfig, second: TimerConfig): boolean {
+  const fields = ['workSec', 'restSec', 'rounds', 'prepareSec', 'voice'] as const;
+  return fields.every((field) => first[field] === second[field]);
+}
