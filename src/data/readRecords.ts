@@ -1,3 +1,4 @@
+import type { z } from 'zod';
 import {
   EMPTY_RECORDS,
   type CollectionName,
@@ -7,29 +8,63 @@ import {
   type Singletons,
 } from '@/domain/records';
 import type { KeyValueStorage } from '@/services/key-value-storage/KeyValueStorage';
+import type { Backup } from './backup';
+import { parseJson } from './json';
 import { COLLECTION_SCHEMAS, SINGLETON_SCHEMAS } from './schemas';
-import { createRecordKey } from './storageKeys';
+import { BACKUP_REVISION_KEY, createRecordKey, TOMBSTONE } from './storageKeys';
 
-export function readRecords(storage: KeyValueStorage): Records {
-  const keys = storage.getAllKeys();
+/** A key whose stored value is missing, outdated or invalid. */
+export type RecordRepair = {
+  key: string;
+  /** The stored value, if it failed validation. */
+  invalidJson: string | undefined;
+  /** The value from the backup, if that has a valid one. */
+  restoredJson: string | undefined;
+};
+
+/** Validates every record, and substitutes the backup's copy for each lost one. Writes nothing. */
+export function readRecords(
+  storage: KeyValueStorage,
+  backup: Backup,
+): { records: Records; repairs: RecordRepair[] } {
+  const keys = [...new Set([...storage.getAllKeys(), ...Object.keys(backup.records)])];
+  const isOlderThanBackup = Number(storage.getString(BACKUP_REVISION_KEY)) < backup.revision;
+  const repairs: RecordRepair[] = [];
+
+  function readRecord<Value>(key: string, schema: z.ZodType<Value>): Value | undefined {
+    const json = storage.getString(key);
+    const isOutdated = isOlderThanBackup && key in backup.records;
+    if (json === TOMBSTONE && !isOutdated) return undefined;
+
+    const stored = schema.safeParse(parseJson(json));
+    if (stored.success && !isOutdated) return stored.data;
+
+    const restoredRecord = schema.safeParse(backup.records[key]).data;
+    const restoredJson = restoredRecord === undefined ? undefined : JSON.stringify(restoredRecord);
+    const invalidJson = stored.success || json === TOMBSTONE ? undefined : json;
+    if (invalidJson !== undefined || restoredJson !== undefined) {
+      repairs.push({ key, invalidJson, restoredJson });
+    }
+    return restoredRecord;
+  }
 
   function readCollection<Name extends CollectionName>(
     name: Name,
   ): Map<string, CollectionRecords[Name]> {
-    const records = keys
-      .filter((key) => key.startsWith(createRecordKey(name, '')))
-      .map((key) => COLLECTION_SCHEMAS[name].parse(JSON.parse(storage.getString(key) ?? '')));
-    return new Map(records.map((record) => [record.id, record]));
+    const keyPrefix = createRecordKey(name, '');
+    const collection = new Map<string, CollectionRecords[Name]>();
+    for (const key of keys.filter((candidate) => candidate.startsWith(keyPrefix))) {
+      const record = readRecord<CollectionRecords[Name]>(key, COLLECTION_SCHEMAS[name]);
+      if (record !== undefined) collection.set(record.id, record);
+    }
+    return collection;
   }
 
   function readSingleton<Name extends SingletonName>(name: Name): Singletons[Name] {
-    const json = storage.getString(name);
-    return json === undefined
-      ? EMPTY_RECORDS[name]
-      : SINGLETON_SCHEMAS[name].parse(JSON.parse(json));
+    return readRecord<Singletons[Name]>(name, SINGLETON_SCHEMAS[name]) ?? EMPTY_RECORDS[name];
   }
 
-  return {
+  const records: Records = {
     tracks: readCollection('tracks'),
     playlists: readCollection('playlists'),
     tags: readCollection('tags'),
@@ -38,4 +73,5 @@ export function readRecords(storage: KeyValueStorage): Records {
     entitlementCache: readSingleton('entitlementCache'),
     playbackCheckpoint: readSingleton('playbackCheckpoint'),
   };
+  return { records, repairs };
 }

@@ -82,6 +82,7 @@ const settingsSchema = z.object({
 
 const entitlementCacheSchema = z.object({
   verifiedAt: z.number(),
+  clockCheckpoint: z.object({ epochMs: z.number(), elapsedMs: z.number() }).optional(),
   entitlements: z.array(
     z.object({ productId: z.enum(PRODUCT_IDS), owned: z.boolean(), verifiedAt: z.number() }),
   ),
@@ -103,6 +104,6 @@ export const COLLECTION_SCHEMAS: { [Name in CollectionName]: z.ZodType<Collectio
 
 export const SINGLETON_SCHEMAS: { [Name in SingletonName]: z.ZodType<Singletons[Name]> } = {
   settings: settingsSchema,
-  entitlementCache: entitlementCacheSchema.nullable(),
-  playbackCheckpoint: playbackCheckpointSchema.nullable(),
+  entitlementCache: entitlementCacheSchema,
+  playbackCheckpoint: playbackCheckpointSchema,
 };

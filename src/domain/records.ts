@@ -20,7 +20,9 @@ export type Singletons = {
   playbackCheckpoint: PlaybackCheckpoint | null;
 };
 
-export type CollectionName = keyof CollectionRecords;
+export const COLLECTION_NAMES = ['tracks', 'playlists', 'tags', 'timerPresets'] as const;
+
+export type CollectionName = (typeof COLLECTION_NAMES)[number];
 export type SingletonName = keyof Singletons;
 
 /** Each collection maps record IDs to records. */

@@ -1,5 +1,6 @@
 import type { AppLifecycle } from './app-lifecycle/AppLifecycle';
 import type { AudioDecoder } from './audio-decoder/AudioDecoder';
+import type { BackupFile } from './backup-file/BackupFile';
 import type { Billing } from './billing/Billing';
 import type { Clock } from './clock/Clock';
 import type { CuePlayer } from './cue-player/CuePlayer';
@@ -17,6 +18,7 @@ import type { SpeechRenderer } from './speech-renderer/SpeechRenderer';
 export type Services = {
   appLifecycle: AppLifecycle;
   audioDecoder: AudioDecoder;
+  backupFile: BackupFile;
   billing: Billing;
   clock: Clock;
   cuePlayer: CuePlayer;

@@ -1,4 +1,5 @@
 import type { AppContext } from '@/application/AppContext';
+import { attemptWrite } from '@/data/attemptWrite';
 import { createRecordKey } from '@/data/storageKeys';
 import type {
   CollectionName,
@@ -13,15 +14,14 @@ import type { Settings } from '@/domain/settings/settings';
 export type WriteError = 'writeFailed' | 'recordNotFound';
 export type WriteResult = Result<undefined, WriteError>;
 
-/** Writes `value` as JSON, or removes `key` if `value` is undefined. */
-function writeValue({ services }: AppContext, key: string, value: unknown): WriteResult {
-  try {
-    if (value === undefined) services.keyValueStorage.removeKey(key);
-    else services.keyValueStorage.setString(key, JSON.stringify(value));
-    return SUCCESS;
-  } catch {
-    return createFailure('writeFailed');
-  }
+/** Writes `value` as JSON. Null is the tombstone of a deleted record. */
+export function writeValue(
+  { services, stores }: AppContext,
+  key: string,
+  value: unknown,
+): WriteResult {
+  if (stores.storageStatus.getState().hasNewerFormat) return createFailure('writeFailed');
+  return attemptWrite(() => services.keyValueStorage.setString(key, JSON.stringify(value)));
 }
 
 function getCollection<Name extends CollectionName>(
@@ -61,7 +61,7 @@ export function deleteRecord<Name extends CollectionName>(
   name: Name,
   recordId: string,
 ): WriteResult {
-  const result = writeValue(context, createRecordKey(name, recordId), undefined);
+  const result = writeValue(context, createRecordKey(name, recordId), null);
   if (!result.ok) return result;
 
   const collection = new Map(getCollection(context, name));

@@ -5,7 +5,11 @@ export function setTrackAvailability(
   trackId: string,
   isAvailable: boolean,
 ): void {
-  const unavailableTrackIds = new Set(stores.storageStatus.getState().unavailableTrackIds);
+  const previousTrackIds = stores.storageStatus.getState().unavailableTrackIds;
+  const wasAvailable = !previousTrackIds.has(trackId);
+  if (wasAvailable === isAvailable) return;
+
+  const unavailableTrackIds = new Set(previousTrackIds);
   if (isAvailable) unavailableTrackIds.delete(trackId);
   else unavailableTrackIds.add(trackId);
   stores.storageStatus.setState({ unavailableTrackIds });
