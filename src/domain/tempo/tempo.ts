@@ -7,6 +7,8 @@ export const MAX_ORIGINAL_BPM = 220;
 /** `originalBpm` of a track whose detection failed. */
 export const FALLBACK_BPM = 120;
 
+export type BpmRange = { minimumBpm: number; maximumBpm: number };
+
 /** Returns the nearest supported 1% step. Adding 0 turns a negative zero into 0. */
 export function clampTempoPercent(tempoPercent: number): number {
   return clamp(Math.round(tempoPercent), MIN_TEMPO_PERCENT, MAX_TEMPO_PERCENT) + 0;

@@ -1,0 +1,43 @@
+import { insertItem } from '@/domain/arrays';
+import type { PlaylistTrack } from '@/domain/playlists/playlist';
+import type { PlaybackSession } from './playbackSession';
+
+type QueueCursor = Pick<PlaybackSession, 'queue' | 'queueIndex'>;
+
+/**
+ * Returns the queue for the edited `entries`, with the same entry current. If the edit removed the
+ * current entry, it stays in the queue before its first remaining successor, so that it can finish.
+ */
+export function reconcileQueue(
+  { queue, queueIndex }: QueueCursor,
+  entries: readonly PlaylistTrack[],
+): QueueCursor {
+  const currentEntry = queue[queueIndex];
+  if (currentEntry === undefined) {
+    throw new RangeError(
+      `queueIndex ${queueIndex} is out of range for queue length ${queue.length}`,
+    );
+  }
+
+  const currentIndex = entries.findIndex(({ id }) => id === currentEntry.id);
+  if (currentIndex !== -1) return { queue: entries, queueIndex: currentIndex };
+
+  const indexByEntryId = new Map(entries.map(({ id }, index) => [id, index]));
+  const successor = queue.slice(queueIndex + 1).find(({ id }) => indexByEntryId.has(id));
+  const insertionIndex =
+    successor === undefined ? entries.length : indexByEntryId.get(successor.id)!;
+  return { queue: insertItem(entries, insertionIndex, currentEntry), queueIndex: insertionIndex };
+}
+
+/** Returns the nearest playable entry after (`step` 1) or before (`step` -1) the current one. */
+export function findAdjacentEntry(
+  { queue, queueIndex }: QueueCursor,
+  step: 1 | -1,
+  unavailableTrackIds: ReadonlySet<string>,
+): PlaylistTrack | undefined {
+  for (let index = queueIndex + step; index >= 0 && index < queue.length; index += step) {
+    const entry = queue[index]!;
+    if (!unavailableTrackIds.has(entry.trackId)) return entry;
+  }
+  return undefined;
+}
