@@ -1,13 +1,38 @@
 import type { Services } from '@/services/Services';
 import { createStores } from '@/stores/createStores';
 import type { AppContext } from './AppContext';
+import { startCheckpoints } from './playback/checkpoints';
+import {
+  createPlaybackController,
+  type PlaybackController,
+} from './playback/createPlaybackController';
+import { startPlayHistory } from './playback/startPlayHistory';
+import {
+  createPurchaseController,
+  type PurchaseController,
+} from './purchases/createPurchaseController';
 import { loadRecords } from './storage/loadRecords';
+import { recoverFiles } from './storage/recoverFiles';
+import { startBackups } from './storage/startBackups';
 
-export type Application = AppContext;
+export type Application = AppContext & {
+  playback: PlaybackController;
+  purchases: PurchaseController;
+};
 
 /** Runs once, outside React, because playback and cues continue while no screen is mounted. */
 export function createApplication(services: Services): Application {
   const context: AppContext = { services, stores: createStores() };
   loadRecords(context);
-  return context;
+  void recoverFiles(context);
+
+  const application: Application = {
+    ...context,
+    playback: createPlaybackController(context),
+    purchases: createPurchaseController(context),
+  };
+  startPlayHistory(context);
+  startCheckpoints(context);
+  startBackups(context);
+  return application;
 }

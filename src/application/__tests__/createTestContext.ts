@@ -18,7 +18,11 @@ export function createTestContext({ services = {}, settings = undefined, ...coll
   return context;
 }
 
-/** Starts the real application on the storage that `createTestContext(options)` prepares. */
+/** Starts the real application on the records of `options`, with a file for each track. */
 export function createTestApplication(options = {}) {
-  return createApplication(createTestContext(options).services);
+  const { services } = createTestContext(options);
+  options.tracks?.forEach(({ fileUri }) =>
+    services.fileStorage.files.set(fileUri, Uint8Array.of(1)),
+  );
+  return createApplication(services);
 }

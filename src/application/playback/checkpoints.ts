@@ -1,0 +1,33 @@
+import type { AppContext } from '@/application/AppContext';
+import { saveSingleton, type WriteResult } from '@/application/storage/saveRecords';
+
+/** Statuses arrive every second, or 1.3 s of track time at +30%, so a checkpoint lags under 5 s. */
+const CHECKPOINT_INTERVAL_MS = 3000;
+
+export function discardCheckpoint(context: AppContext): WriteResult {
+  return saveSingleton(context, 'playbackCheckpoint', null);
+}
+
+/** Stores the position of the playing playlist. A failed write does not disturb playback. */
+export function startCheckpoints(context: AppContext): void {
+  const { playback, records } = context.stores;
+
+  playback.subscribe(({ state, playlistId, queue, queueIndex, position }, previous) => {
+    const entry = queue[queueIndex];
+    if (entry === undefined || state === 'ended') {
+      if (previous.playlistId !== null && previous.state !== state) discardCheckpoint(context);
+      return;
+    }
+    if (playlistId === null) return;
+
+    const checkpoint = records.getState().playbackCheckpoint;
+    const positionMs = Math.round(position.positionMs);
+    const isCheckpointCurrent =
+      state === previous.state &&
+      checkpoint?.entryId === entry.id &&
+      Math.abs(positionMs - checkpoint.positionMs) < CHECKPOINT_INTERVAL_MS;
+    if (!isCheckpointCurrent) {
+      saveSingleton(context, 'playbackCheckpoint', { playlistId, entryId: entry.id, positionMs });
+    }
+  });
+}
