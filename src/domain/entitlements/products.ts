@@ -4,3 +4,7 @@ export const PRODUCT_IDS = ['ad_free', 'timer', 'countdown', ...PAID_SKIN_IDS] a
 
 export type SkinId = (typeof SKIN_IDS)[number];
 export type ProductId = (typeof PRODUCT_IDS)[number];
+
+export function isProductId(value: string): value is ProductId {
+  return PRODUCT_IDS.some((productId) => productId === value);
+}
