@@ -15,7 +15,7 @@ type EntitlementReconciler = {
 
 /**
  * Applies store responses, which may arrive out of order. An event takes a sequence number on
- * arrival and a query at its start, and a row is never overwritten from a lower sequence number.
+ * arrival, and a query at its start. A query never overwrites a later grant or refund.
  */
 export function createEntitlementReconciler(context: AppContext): EntitlementReconciler {
   const { clock, networkMonitor } = context.services;
@@ -43,7 +43,10 @@ export function createEntitlementReconciler(context: AppContext): EntitlementRec
       const rows = (isAuthoritative ? PRODUCT_IDS : result.value)
         .filter((productId) => (rowSequenceNumbers.get(productId) ?? 0) < sequenceNumber)
         .map((productId) => ({ productId, owned: result.value.includes(productId), verifiedAt }));
-      rows.forEach(({ productId }) => rowSequenceNumbers.set(productId, sequenceNumber));
+      // An absence takes no precedence: an earlier restore may still be waiting for a sign-in.
+      for (const { productId, owned } of rows) {
+        if (owned) rowSequenceNumbers.set(productId, sequenceNumber);
+      }
 
       const cache = upsertEntitlements(getEntitlementCache(context), rows);
       setEntitlementCache(

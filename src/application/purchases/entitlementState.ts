@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import type { AppContext } from '@/application/AppContext';
 import { saveSingleton } from '@/application/storage/saveRecords';
 import {
@@ -22,10 +23,12 @@ export function setEntitlementCache(context: AppContext, entitlementCache: Entit
   const { activeProductIds, pendingProductIds } = context.stores.purchases.getState();
   const ownedProductIds = getOwnedProductIds(entitlementCache);
   const retainedProductIds = isSessionActive(context) ? activeProductIds : [];
+  const nextProductIds = new Set([...ownedProductIds, ...retainedProductIds]);
 
   context.stores.purchases.setState({
     entitlementCache,
-    activeProductIds: new Set([...ownedProductIds, ...retainedProductIds]),
+    // Subscribers compare this set by reference.
+    activeProductIds: shallow(activeProductIds, nextProductIds) ? activeProductIds : nextProductIds,
     pendingProductIds: new Set(
       [...pendingProductIds].filter((productId) => !ownedProductIds.includes(productId)),
     ),
