@@ -1,0 +1,56 @@
+import type {
+  FileStorage,
+  RandomAccessReader,
+  SequentialWriter,
+} from '@/services/file-storage/FileStorage';
+import type { Services } from '@/services/Services';
+
+/** Small enough that scanning one chunk takes a few milliseconds without a JIT. */
+export const CHUNK_BYTES = 128 * 1024;
+/** The largest tag or MP4 index that is loaded into memory. */
+export const MAX_METADATA_BYTES = 32 * 1024 * 1024;
+
+const TIME_SLICE_MS = 4;
+
+/**
+ * Passes a reader of `path` to `read`, and closes it afterwards. On a phone each read is
+ * synchronous, so this reader yields to the event loop at intervals. It rejects once `signal` aborts.
+ */
+export async function readFile<Value>(
+  { clock, fileStorage }: Pick<Services, 'clock' | 'fileStorage'>,
+  path: string,
+  signal: AbortSignal,
+  read: (reader: RandomAccessReader) => Promise<Value>,
+): Promise<Value> {
+  const reader = await fileStorage.openReader(path);
+  let sliceEndMs = -Infinity;
+
+  async function readBytes(offset: number, byteCount: number): Promise<Uint8Array> {
+    if (clock.getMonotonicMs() >= sliceEndMs) {
+      await new Promise<void>((resolve) => setTimeout(resolve, 0));
+      sliceEndMs = clock.getMonotonicMs() + TIME_SLICE_MS;
+    }
+    if (signal.aborted) throw new Error(`Reading ${path} was aborted`);
+    return reader.readBytes(offset, byteCount);
+  }
+
+  try {
+    return await read({ ...reader, readBytes });
+  } finally {
+    await reader.close();
+  }
+}
+
+/** Passes a writer of `path` to `write`, and closes it afterwards. */
+export async function writeFile(
+  fileStorage: FileStorage,
+  path: string,
+  write: (writer: SequentialWriter) => Promise<void>,
+): Promise<void> {
+  const writer = await fileStorage.openWriter(path);
+  try {
+    await write(writer);
+  } finally {
+    await writer.close();
+  }
+}

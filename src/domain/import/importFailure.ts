@@ -1,0 +1,2 @@
+export type ImportFailureReason =
+  'unsupportedFormat' | 'protectedTrack' | 'unreadableFile' | 'fileTooLarge' | 'storageFull';
