@@ -1,4 +1,5 @@
 import type { AppContext } from '@/application/AppContext';
+import { getCurrentEntry, getPositionMs } from '@/application/playback/selectors';
 import {
   updateRecord,
   updateSettings,
@@ -6,10 +7,9 @@ import {
   type WriteResult,
 } from '@/application/storage/saveRecords';
 import { addBlockAnchor, getCountdownGrid } from '@/domain/countdown/countdownGrid';
-import { extrapolatePositionMs } from '@/domain/playback/positionSnapshot';
 import { createFailure, type Result } from '@/domain/result';
 
-function isCountdownOwned({ stores }: AppContext): boolean {
+export function isCountdownOwned({ stores }: AppContext): boolean {
   return stores.purchases.getState().activeProductIds.has('countdown');
 }
 
@@ -27,17 +27,13 @@ export function setBlockStart(
 ): Result<undefined, WriteError | 'notOwned' | 'noBeatGrid'> {
   if (!isCountdownOwned(context)) return createFailure('notOwned');
 
-  const { services, stores } = context;
-  const { queue, queueIndex, position } = stores.playback.getState();
-  const entry = queue[queueIndex];
-  const track = entry && stores.records.getState().tracks.get(entry.trackId);
+  const track = getCurrentEntry(context)?.track;
   if (track === undefined) return createFailure('recordNotFound');
   const grid = getCountdownGrid(track);
   if (grid === null) return createFailure('noBeatGrid');
 
-  const positionMs = extrapolatePositionMs(position, services.clock.getMonotonicMs());
   return updateRecord(context, 'tracks', track.id, ({ blockAnchorsMs }) => ({
-    blockAnchorsMs: addBlockAnchor(grid, blockAnchorsMs, positionMs),
+    blockAnchorsMs: addBlockAnchor(grid, blockAnchorsMs, getPositionMs(context)),
   }));
 }
 

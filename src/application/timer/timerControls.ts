@@ -5,6 +5,10 @@ import { createFailure, SUCCESS, type Result } from '@/domain/result';
 import { clampTimerConfig, type TimerConfig } from '@/domain/timer/timerPreset';
 import { pauseSession, skipSessionPhase, type TimerSession } from '@/domain/timer/timerSession';
 
+export function isTimerOwned({ stores }: AppContext): boolean {
+  return stores.purchases.getState().activeProductIds.has('timer');
+}
+
 /** Returns how long the timer waits before it runs, so that a cue at its first instant can play. */
 function getStartDelayMs({ stores }: AppContext): number {
   return CUE_LEAD_TIME_MS - Math.min(0, stores.records.getState().settings.cueOffsetMs);
@@ -19,7 +23,8 @@ function updateSession(
   getNextSession: (session: TimerSession) => TimerSession,
 ): void {
   const { session } = stores.timer.getState();
-  if (session !== null) stores.timer.setState({ session: getNextSession(session) });
+  const nextSession = session && getNextSession(session);
+  if (nextSession !== session) stores.timer.setState({ session: nextSession });
 }
 
 /** Replaces any current timer, and stores `requestedConfig` as the one that setup opens with. */
@@ -27,9 +32,9 @@ export function startTimer(
   context: AppContext,
   requestedConfig: TimerConfig,
 ): Result<undefined, 'notOwned'> {
-  const { services, stores } = context;
-  if (!stores.purchases.getState().activeProductIds.has('timer')) return createFailure('notOwned');
+  if (!isTimerOwned(context)) return createFailure('notOwned');
 
+  const { services, stores } = context;
   const config = clampTimerConfig(requestedConfig);
   // The result is ignored because a full disk must not prevent the timer from starting.
   updateSettings(context, { timerConfig: config });

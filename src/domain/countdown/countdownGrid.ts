@@ -14,7 +14,6 @@ export type CountdownGrid = {
   beatMap: BeatMap;
   /** The beat number of each block start in ascending order, with the user's anchors applied. */
   blockStartBeats: number[];
-  durationMs: number;
 };
 
 /** Keeps the detected starts before the first anchor, and starts a block every 32 beats after each. */
@@ -38,9 +37,7 @@ function createCountdownGrid(track: Track): CountdownGrid | null {
   if (track.bpmSource === 'fallback') return null;
   const beatMap = createBeatMap(track.blockStartsMs ?? [], track.originalBpm);
   if (beatMap === null) return null;
-
-  const blockStartBeats = calculateBlockStartBeats(track, beatMap);
-  return { beatMap, blockStartBeats, durationMs: track.durationMs };
+  return { beatMap, blockStartBeats: calculateBlockStartBeats(track, beatMap) };
 }
 
 /** Records are immutable, so an edited track is a new key. */

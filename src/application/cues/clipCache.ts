@@ -1,0 +1,41 @@
+import { convertBytesToSamples, convertSamplesToBytes } from '@/domain/cues/clipSamples';
+import type { CueSound } from '@/domain/cues/cue';
+import { getMaxDurationMs } from '@/domain/cues/cueVariants';
+import type { FileStorage } from '@/services/file-storage/FileStorage';
+
+export const CUE_DIRECTORY = 'cues';
+const PARTIAL_CLIP_PATH = `${CUE_DIRECTORY}/partial.pcm`;
+
+/** The name encodes the text and the duration limit, so that a change of either is a cache miss. */
+export function getClipPath(languageCode: string, text: string, sound: CueSound): string {
+  const encodedText = [...text].map((character) => character.codePointAt(0)?.toString(36));
+  return `${CUE_DIRECTORY}/${languageCode}-${encodedText.join('_')}-${getMaxDurationMs(sound)}.pcm`;
+}
+
+/** Resolves to null if `path` is not cached. */
+export async function readClip(storage: FileStorage, path: string): Promise<Float32Array | null> {
+  const cachedPaths = await storage.listFiles(CUE_DIRECTORY);
+  if (!cachedPaths.includes(path)) return null;
+
+  const reader = await storage.openReader(path);
+  try {
+    return convertBytesToSamples(await reader.readBytes(0, reader.sizeBytes));
+  } finally {
+    await reader.close();
+  }
+}
+
+/** Moves the file to `path` only when it is complete. Calls must not overlap. */
+export async function writeClip(
+  storage: FileStorage,
+  path: string,
+  samples: Float32Array,
+): Promise<void> {
+  const writer = await storage.openWriter(PARTIAL_CLIP_PATH);
+  try {
+    await writer.writeBytes(convertSamplesToBytes(samples));
+  } finally {
+    await writer.close();
+  }
+  await storage.moveFile(PARTIAL_CLIP_PATH, path);
+}

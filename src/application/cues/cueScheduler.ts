@@ -1,0 +1,61 @@
+import type { AppContext } from '@/application/AppContext';
+import { isTimerOwned } from '@/application/timer/timerControls';
+import { startTimerLifecycle } from '@/application/timer/timerLifecycle';
+import { createCueSchedule, type CueSchedule } from '@/domain/cues/cueSchedule';
+import {
+  addPositionReport,
+  applyRateChange,
+  estimatePosition,
+  type PositionHistory,
+} from '@/domain/cues/positionFilter';
+import type { PlaybackSession } from '@/domain/playback/playbackSession';
+import { calculatePlaybackRate } from '@/domain/tempo/tempo';
+import { startClipLoader } from './clipLoader';
+import { getCountdownSource } from './countdownSource';
+
+/**
+ * Passes the cue player a new schedule whenever one of its inputs changes. The player holds the
+ * whole timer and the next minute of the countdown, so no cue depends on JS running at its time.
+ */
+export function startCueScheduler(context: AppContext): void {
+  const { services, stores } = context;
+  let positionHistory: PositionHistory = [stores.playback.getState().position];
+  let schedule: CueSchedule = { cues: [], droppedCountIds: [] };
+
+  function updateSchedule(): void {
+    const { cueOffsetMs, cueVolume } = stores.records.getState().settings;
+    const hadCues = schedule.cues.length > 0;
+    schedule = createCueSchedule({
+      nowMs: services.clock.getMonotonicMs(),
+      offsetMs: cueOffsetMs,
+      timerSession: isTimerOwned(context) ? stores.timer.getState().session : null,
+      countdown: getCountdownSource(context, estimatePosition(positionHistory)),
+      droppedCountIds: schedule.droppedCountIds,
+    });
+    if (hadCues || schedule.cues.length > 0) {
+      services.cuePlayer.setSchedule(schedule.cues, cueVolume);
+    }
+  }
+
+  function handlePlaybackChange(session: PlaybackSession, previousSession: PlaybackSession): void {
+    if (session.position !== previousSession.position) {
+      positionHistory = addPositionReport(positionHistory, session.position);
+    }
+    const entry = session.queue[session.queueIndex];
+    const previousEntry = previousSession.queue[previousSession.queueIndex];
+    const isSameEntry = entry !== undefined && entry.id === previousEntry?.id;
+    if (isSameEntry && entry.tempoPercent !== previousEntry.tempoPercent) {
+      const playbackRate = calculatePlaybackRate(entry.tempoPercent);
+      const nowMs = services.clock.getMonotonicMs();
+      positionHistory = applyRateChange(positionHistory, playbackRate, nowMs);
+    }
+    updateSchedule();
+  }
+
+  startClipLoader(context);
+  stores.playback.subscribe(handlePlaybackChange);
+  stores.timer.subscribe(updateSchedule);
+  stores.records.subscribe(updateSchedule);
+  stores.purchases.subscribe(updateSchedule);
+  startTimerLifecycle(context);
+}

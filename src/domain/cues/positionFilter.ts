@@ -1,0 +1,45 @@
+import { extrapolatePositionMs, type PositionSnapshot } from '@/domain/playback/positionSnapshot';
+
+/** Eight reports reduce the jitter to a third, and span too little time for the clocks to drift. */
+const MAX_REPORT_COUNT = 8;
+/** Two reports with ±15 ms of jitter differ by up to 39 ms of track time at +30%. */
+const DISCONTINUITY_THRESHOLD_MS = 50;
+/** Below one tempo step, and above the rounding of a rate that passed through a 32-bit float. */
+const RATE_TOLERANCE = 0.001;
+
+/** The latest reports of uninterrupted playback at one rate, newest first. */
+export type PositionHistory = readonly [PositionSnapshot, ...PositionSnapshot[]];
+
+/** Returns the mean of `history`, at the time of its newest report. */
+export function estimatePosition(history: PositionHistory): PositionSnapshot {
+  const [newestReport] = history;
+  const sumMs = history.reduce(
+    (sum, report) => sum + extrapolatePositionMs(report, newestReport.timestampMs),
+    0,
+  );
+  return { ...newestReport, positionMs: sumMs / history.length };
+}
+
+/** Starts a new history if `report` follows a seek, a pause, a tempo change or a track change. */
+export function addPositionReport(
+  history: PositionHistory,
+  report: PositionSnapshot,
+): PositionHistory {
+  const estimate = estimatePosition(history);
+  const errorMs = report.positionMs - extrapolatePositionMs(estimate, report.timestampMs);
+  const isContinuous =
+    Math.abs(report.playbackRate - estimate.playbackRate) < RATE_TOLERANCE &&
+    Math.abs(errorMs) <= DISCONTINUITY_THRESHOLD_MS;
+  return isContinuous ? [report, ...history.slice(0, MAX_REPORT_COUNT - 1)] : [report];
+}
+
+/** Predicts the effect of a tempo command, because a JS stall can delay the engine's report of it. */
+export function applyRateChange(
+  history: PositionHistory,
+  playbackRate: number,
+  timestampMs: number,
+): PositionHistory {
+  const estimate = estimatePosition(history);
+  if (estimate.playbackRate === 0) return history;
+  return [{ positionMs: extrapolatePositionMs(estimate, timestampMs), timestampMs, playbackRate }];
+}
