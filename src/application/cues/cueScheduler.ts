@@ -38,12 +38,14 @@ export function startCueScheduler(context: AppContext): void {
   }
 
   function handlePlaybackChange(session: PlaybackSession, previousSession: PlaybackSession): void {
-    if (session.position !== previousSession.position) {
-      positionHistory = addPositionReport(positionHistory, session.position);
-    }
     const entry = session.queue[session.queueIndex];
     const previousEntry = previousSession.queue[previousSession.queueIndex];
     const isSameEntry = entry !== undefined && entry.id === previousEntry?.id;
+    if (!isSameEntry) {
+      positionHistory = [session.position];
+    } else if (session.position !== previousSession.position) {
+      positionHistory = addPositionReport(positionHistory, session.position);
+    }
     if (isSameEntry && entry.tempoPercent !== previousEntry.tempoPercent) {
       const playbackRate = calculatePlaybackRate(entry.tempoPercent);
       const nowMs = services.clock.getMonotonicMs();

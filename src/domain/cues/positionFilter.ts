@@ -20,12 +20,17 @@ export function estimatePosition(history: PositionHistory): PositionSnapshot {
   return { ...newestReport, positionMs: sumMs / history.length };
 }
 
-/** Starts a new history if `report` follows a seek, a pause, a tempo change or a track change. */
+/**
+ * Starts a new history if `report` follows a seek, a pause or a tempo change. Ignores a report
+ * that was taken before such a command and delivered after it.
+ */
 export function addPositionReport(
   history: PositionHistory,
   report: PositionSnapshot,
 ): PositionHistory {
   const estimate = estimatePosition(history);
+  if (report.timestampMs < estimate.timestampMs) return history;
+
   const errorMs = report.positionMs - extrapolatePositionMs(estimate, report.timestampMs);
   const isContinuous =
     Math.abs(report.playbackRate - estimate.playbackRate) < RATE_TOLERANCE &&

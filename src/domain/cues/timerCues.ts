@@ -44,7 +44,8 @@ function createTimedPhrases(config: TimerConfig): TimedPhrase[] {
       phrases.push(...createLeadIn(phase, isBeforeLastRound));
     }
   }
-  return [...phrases, { phrase: 'finish', elapsedMs: calculateTimerDurationMs(config) }];
+  phrases.push({ phrase: 'finish', elapsedMs: calculateTimerDurationMs(config) });
+  return phrases.sort((a, b) => a.elapsedMs - b.elapsedMs);
 }
 
 /** Returns every cue from the last start, resume or skip of `session` to its end, in order. */
