@@ -16,11 +16,11 @@ import {
 
 type LoadedItem = { key: string; element: HTMLAudioElement };
 
-/** The next element starts this long before the current one ends, to cover its start latency. */
-const START_LATENCY_MS = 30;
+/** From `play()` to audible output in Chromium. The next element starts this much early. */
+const START_LATENCY_MS = 80;
 const STATUS_EVENT_NAMES = ['playing', 'waiting', 'seeked', 'timeupdate'] as const;
 
-/** Audio elements cannot be joined sample by sample, so a boundary is off by a few milliseconds. */
+/** Audio elements cannot be joined sample by sample, so a boundary is only nearly gapless. */
 export function createBrowserPlaybackEngine(clock: Clock): PlaybackEngine {
   const emitter = createEmitter<PlaybackEvent>();
   let current: LoadedItem | null = null;
