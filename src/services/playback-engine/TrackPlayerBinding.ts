@@ -19,7 +19,7 @@ export type PatchedTrackPlayerMethods = {
 };
 
 export type TrackPlayerEventName = keyof typeof Event;
-export type TrackPlayerEventPayload<Name extends TrackPlayerEventName> =
+type TrackPlayerEventPayload<Name extends TrackPlayerEventName> =
   EventPayloadByEvent[(typeof Event)[Name]];
 
 /** The part of react-native-track-player that the adapter calls after set-up. */
