@@ -1,3 +1,4 @@
+import { readSync, writeFileSync } from 'node:fs';
 import * as fs from 'node:fs/promises';
 import nodePath from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
@@ -13,7 +14,7 @@ export async function createNodeSource(filePath: string): Promise<SourceFile> {
   };
 }
 
-/** Stores files under `documentDirectory`, and never changes a source. */
+/** Stores files under `documentDirectory`. Readers and writers block, as they do on a phone. */
 export function createNodeFileStorage(documentDirectory: string): FileStorage {
   const resolvePath = (path: string): string => nodePath.join(documentDirectory, path);
 
@@ -31,17 +32,20 @@ export function createNodeFileStorage(documentDirectory: string): FileStorage {
       const handle = await fs.open(resolvePath(path));
       return {
         sizeBytes: (await handle.stat()).size,
-        readBytes: async (offset, byteCount) => {
+        readBytes: (offset, byteCount) => {
           const bytes = new Uint8Array(byteCount);
-          const { bytesRead } = await handle.read(bytes, 0, byteCount, offset);
-          return bytes.subarray(0, bytesRead);
+          const readCount = readSync(handle.fd, bytes, 0, byteCount, offset);
+          return Promise.resolve(bytes.subarray(0, readCount));
         },
         close: () => handle.close(),
       };
     },
     openWriter: async (path) => {
       const handle = await fs.open(await prepareDestination(path), 'w');
-      return { writeBytes: (bytes) => handle.writeFile(bytes), close: () => handle.close() };
+      return {
+        writeBytes: (bytes) => Promise.resolve(writeFileSync(handle.fd, bytes)),
+        close: () => handle.close(),
+      };
     },
     moveFile: async (sourcePath, destinationPath) =>
       fs.rename(resolvePath(sourcePath), await prepareDestination(destinationPath)),

@@ -8,7 +8,7 @@ export async function executeRewrite(
   reader: RandomAccessReader,
   writer: SequentialWriter,
 ): Promise<void> {
-  await writer.writeBytes(plan.header);
+  if (plan.header) await writer.writeBytes(plan.header);
   for (const { startOffset, endOffset } of plan.ranges) {
     for (let offset = startOffset; offset < endOffset; offset += CHUNK_BYTES) {
       const byteCount = Math.min(CHUNK_BYTES, endOffset - offset);

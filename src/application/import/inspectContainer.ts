@@ -1,7 +1,6 @@
 import {
   detectContainerByFrames,
   detectContainerBySignature,
-  SIGNATURE_BYTES,
   type AudioContainer,
 } from '@/domain/import/audioContainer';
 import { readLatin1, readUint } from '@/domain/import/bytes';
@@ -39,8 +38,8 @@ async function searchForFrames(
 }
 
 /** The start of an incomplete M4A file decodes, but a player fails where the media data ends. */
-async function isM4aTruncated(reader: RandomAccessReader): Promise<boolean> {
-  let offset = 0;
+async function isM4aTruncated(reader: RandomAccessReader, startOffset: number): Promise<boolean> {
+  let offset = startOffset;
   while (offset < reader.sizeBytes) {
     const header = await reader.readBytes(offset, 2 * BOX_HEADER_BYTES);
     // Size 1 means that a 64-bit size follows the type. Size 0 means the rest of the file.
@@ -58,12 +57,23 @@ export async function inspectContainer(
 ): Promise<Result<ContainerInfo, 'unsupportedFormat' | 'unreadableFile'>> {
   const contentOffset = await skipId3Tags(reader, 0);
   const container =
-    detectContainerBySignature(await reader.readBytes(contentOffset, SIGNATURE_BYTES)) ??
+    detectContainerBySignature(await reader.readBytes(contentOffset, CHUNK_BYTES)) ??
     (await searchForFrames(reader, contentOffset));
 
   if (container === 'unsupported') return createFailure('unsupportedFormat');
-  if (container === null || (container === 'm4a' && (await isM4aTruncated(reader)))) {
+  if (
+    container === null ||
+    (container === 'm4a' && (await isM4aTruncated(reader, contentOffset)))
+  ) {
     return createFailure('unreadableFile');
   }
   return createSuccess({ container, contentOffset });
+}
+
+/** Resolves to the leading ID3v2 tags, truncated to `MAX_METADATA_BYTES`. */
+export function readId3Tags(
+  reader: RandomAccessReader,
+  contentOffset: number,
+): Promise<Uint8Array> {
+  return reader.readBytes(0, Math.min(contentOffset, MAX_METADATA_BYTES));
 }

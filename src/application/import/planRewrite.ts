@@ -11,8 +11,8 @@ import { isInfoFrame, readMp3Header } from '@/domain/import/mp3Header';
 import { createSeekTableBuilder, insertSeekTable } from '@/domain/import/mp3SeekTable';
 import { convertExtensibleFloatHeader } from '@/domain/import/wavHeader';
 import type { RandomAccessReader } from '@/services/file-storage/FileStorage';
-import { CHUNK_BYTES, MAX_METADATA_BYTES } from './fileAccess';
-import type { ContainerInfo } from './inspectContainer';
+import { CHUNK_BYTES } from './fileAccess';
+import { readId3Tags, type ContainerInfo } from './inspectContainer';
 
 /** `endOffset` is exclusive. */
 type ByteRange = { startOffset: number; endOffset: number };
@@ -20,18 +20,13 @@ type ByteRange = { startOffset: number; endOffset: number };
 /** Describes a new file: `header`, then the `ranges` of the original file, then `trailer`. */
 export type RewritePlan = {
   container: AudioContainer;
-  header: Uint8Array;
+  header?: Uint8Array;
   ranges: ByteRange[];
   trailer?: Uint8Array;
 };
 
 /** ExoPlayer fails after 128 KB without a frame, for example in an APE tag with a picture. */
 const MAX_TRAILING_TAG_BYTES = 64 * 1024;
-/**
- * An ADTS stream up to this rate can be HE-AAC, which its headers do not show. An M4A file would
- * declare it as plain AAC, and a decoder could then omit the upper half of the spectrum.
- */
-const MAX_HE_AAC_CORE_SAMPLE_RATE = 24_000;
 
 async function scanFrames<Header extends FrameHeader>(
   reader: RandomAccessReader,
@@ -53,10 +48,13 @@ function appendRange(ranges: ByteRange[], startOffset: number, endOffset: number
 }
 
 /** Without a seek table, ExoPlayer estimates MP3 positions, with errors of up to several seconds. */
-async function planSeekTable(reader: RandomAccessReader, tagBytes: number): Promise<RewritePlan> {
+async function planSeekTable(
+  reader: RandomAccessReader,
+  startOffset: number,
+): Promise<RewritePlan> {
   const seekTable = createSeekTableBuilder();
   const ranges: ByteRange[] = [];
-  await scanFrames(reader, tagBytes, readMp3Header, async (frames) => {
+  await scanFrames(reader, startOffset, readMp3Header, async (frames) => {
     const firstFrame = ranges.length === 0 ? frames[0] : undefined;
     const hasInfoFrame =
       firstFrame !== undefined &&
@@ -65,11 +63,11 @@ async function planSeekTable(reader: RandomAccessReader, tagBytes: number): Prom
     for (const { offset, header } of frames) appendRange(ranges, offset, offset + header.sizeBytes);
   });
 
-  const audioEndOffset = ranges.at(-1)?.endOffset ?? tagBytes;
+  const audioEndOffset = ranges.at(-1)?.endOffset ?? startOffset;
   if (reader.sizeBytes - audioEndOffset <= MAX_TRAILING_TAG_BYTES) {
     appendRange(ranges, audioEndOffset, reader.sizeBytes);
   }
-  const tag = await reader.readBytes(0, Math.min(tagBytes, MAX_METADATA_BYTES));
+  const tag = await readId3Tags(reader, startOffset);
   return { container: 'mp3', header: insertSeekTable(tag, seekTable.encodeTable()), ranges };
 }
 
@@ -84,7 +82,8 @@ async function planM4aContainer(
     format ??= frames[0]?.header;
     index.addFrames(frames);
   });
-  if (format === undefined || format.sampleRate <= MAX_HE_AAC_CORE_SAMPLE_RATE) return null;
+  // Configuration 0 keeps the channel layout inside the frames, where only ADTS allows it.
+  if (format === undefined || format.channelConfiguration === 0) return null;
 
   return {
     container: 'm4a',
@@ -95,29 +94,41 @@ async function planM4aContainer(
 }
 
 /** ExoPlayer 2.19 reads every extensible WAV file as integer PCM, so float samples play as noise. */
-async function planFloatHeader(reader: RandomAccessReader): Promise<RewritePlan | null> {
-  const header = convertExtensibleFloatHeader(await reader.readBytes(0, CHUNK_BYTES));
+async function planFloatHeader(
+  reader: RandomAccessReader,
+  startOffset: number,
+): Promise<RewritePlan | null> {
+  const header = convertExtensibleFloatHeader(await reader.readBytes(startOffset, CHUNK_BYTES));
   if (header === null) return null;
   return {
     container: 'wav',
     header,
-    ranges: [{ startOffset: header.length, endOffset: reader.sizeBytes }],
+    ranges: [{ startOffset: startOffset + header.length, endOffset: reader.sizeBytes }],
   };
+}
+
+/** A tag editor that trusts a wrong extension puts an ID3 tag where players expect the header. */
+function planId3Removal(
+  reader: RandomAccessReader,
+  { container, contentOffset }: ContainerInfo,
+): RewritePlan | null {
+  if (contentOffset === 0) return null;
+  return { container, ranges: [{ startOffset: contentOffset, endOffset: reader.sizeBytes }] };
 }
 
 /** Resolves to null if the file is stored as it is. No plan changes the encoded audio. */
 export async function planRewrite(
   reader: RandomAccessReader,
-  { container, contentOffset }: ContainerInfo,
+  info: ContainerInfo,
 ): Promise<RewritePlan | null> {
-  switch (container) {
+  switch (info.container) {
     case 'mp3':
-      return planSeekTable(reader, contentOffset);
+      return planSeekTable(reader, info.contentOffset);
     case 'aac':
-      return planM4aContainer(reader, contentOffset);
+      return planM4aContainer(reader, info.contentOffset);
     case 'wav':
-      return planFloatHeader(reader);
+      return (await planFloatHeader(reader, info.contentOffset)) ?? planId3Removal(reader, info);
     case 'm4a':
-      return null;
+      return planId3Removal(reader, info);
   }
 }

@@ -1,9 +1,9 @@
 import { parseFromTokenizer, type IAudioMetadata } from 'music-metadata';
 import { selectArtwork, type Artwork } from '@/domain/import/artwork';
-import type { AudioContainer } from '@/domain/import/audioContainer';
 import { repairTagText } from '@/domain/import/tagText';
 import type { RandomAccessReader } from '@/services/file-storage/FileStorage';
 import { createTokenizer } from './createTokenizer';
+import type { ContainerInfo } from './inspectContainer';
 
 export type FileTags = {
   title: string | null;
@@ -32,11 +32,12 @@ const ID3_ARTIST_FRAME_IDS = ['TPE1', 'TP1'];
 /** Resolves to the tags before the first malformed one, because the audio can still be playable. */
 async function parseMetadata(
   reader: RandomAccessReader,
-  container: AudioContainer,
+  info: ContainerInfo,
 ): Promise<IAudioMetadata | null> {
+  const tokenizer = await createTokenizer(reader, info);
   let partialMetadata: IAudioMetadata | null = null;
   try {
-    return await parseFromTokenizer(createTokenizer(reader, container), {
+    return await parseFromTokenizer(tokenizer, {
       observer: ({ metadata }) => {
         partialMetadata = metadata;
       },
@@ -55,11 +56,8 @@ function getArtist({ common, native }: IAudioMetadata): string | undefined {
   return names.length > 1 ? [...new Set(names)].join('/') : common.artist;
 }
 
-export async function readTags(
-  reader: RandomAccessReader,
-  container: AudioContainer,
-): Promise<FileTags> {
-  const metadata = await parseMetadata(reader, container);
+export async function readTags(reader: RandomAccessReader, info: ContainerInfo): Promise<FileTags> {
+  const metadata = await parseMetadata(reader, info);
   if (metadata === null) return NO_TAGS;
 
   const { common, format } = metadata;

@@ -46,7 +46,7 @@ async function prepareAudio(
   if (!validation.ok) return validation;
   const containerInfo = await inspectContainer(reader);
   if (!containerInfo.ok) return containerInfo;
-  const tags = await readTags(reader, containerInfo.value.container);
+  const tags = await readTags(reader, containerInfo.value);
   if (tags.isEncrypted) return createFailure('protectedTrack');
 
   const plan = await planRewrite(reader, containerInfo.value);

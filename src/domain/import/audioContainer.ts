@@ -2,13 +2,12 @@ import { readAdtsHeader } from './adtsHeader';
 import { readLatin1 } from './bytes';
 import { findFrameOffset } from './frameScanner';
 import { readMp3Header } from './mp3Header';
+import { isMp3InWav } from './wavHeader';
 
 /** Each container is named by its file extension. `'aac'` is a raw ADTS stream. */
 export const AUDIO_CONTAINERS = ['mp3', 'm4a', 'aac', 'wav'] as const;
 
 export type AudioContainer = (typeof AUDIO_CONTAINERS)[number];
-
-export const SIGNATURE_BYTES = 12;
 
 /** The first four bytes of the media formats that are commonly saved under a wrong extension. */
 const UNSUPPORTED_SIGNATURES = {
@@ -19,7 +18,6 @@ const UNSUPPORTED_SIGNATURES = {
   flac: 'fLaC',
   flv: 'FLV\x01',
   ogg: 'OggS',
-  rf64: 'RF64',
   webm: '\x1a\x45\xdf\xa3',
   wma: '\x30\x26\xb2\x75',
 };
@@ -27,9 +25,9 @@ const UNSUPPORTED_SIGNATURES = {
 /** Returns null if `bytes` starts with no known signature. MP3 and ADTS have none. */
 export function detectContainerBySignature(
   bytes: Uint8Array,
-): 'm4a' | 'wav' | 'unsupported' | null {
+): AudioContainer | 'unsupported' | null {
   const signature = readLatin1(bytes, 0, 4);
-  if (signature === 'RIFF' && readLatin1(bytes, 8, 4) === 'WAVE') return 'wav';
+  if (readLatin1(bytes, 8, 4) === 'WAVE') return isMp3InWav(bytes) ? 'mp3' : 'wav';
   if (readLatin1(bytes, 4, 4) === 'ftyp') return 'm4a';
   return Object.values(UNSUPPORTED_SIGNATURES).includes(signature) ? 'unsupported' : null;
 }

@@ -39,6 +39,8 @@ function isFrameSequence(
     const header = readHeader(bytes, offset);
     if (header?.sampleRate !== firstHeader.sampleRate) return false;
     offset += header.sizeBytes;
+    // A very short clip has only two frames.
+    if (offset === bytes.length) break;
   }
   return true;
 }

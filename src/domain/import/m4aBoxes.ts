@@ -1,4 +1,5 @@
 import type { AdtsHeader } from './adtsHeader';
+import { encodeAudioSpecificConfig } from './audioSpecificConfig';
 import { concatenateBytes, countBytes, encodeLatin1, encodeUint, encodeUint32List } from './bytes';
 import type { Frame } from './frameScanner';
 
@@ -38,12 +39,11 @@ function encodeDescriptor(tag: number, content: number[]): number[] {
 }
 
 function encodeSampleDescription(format: AdtsHeader): Parts {
-  const { objectType, sampleRateIndex, channelConfiguration, sampleRate } = format;
-  const audioConfig = (objectType << 11) | (sampleRateIndex << 7) | (channelConfiguration << 3);
+  const { channelConfiguration, sampleRate } = format;
   const decoderConfig = encodeDescriptor(4, [
     ...[0x40, 0x15], // MPEG-4 audio in an audio stream
     ...new Uint8Array(11), // Unknown buffer size, maximum bitrate and average bitrate
-    ...encodeDescriptor(5, [...encodeUint(audioConfig, 2)]),
+    ...encodeDescriptor(5, encodeAudioSpecificConfig(format)),
   ]);
   const syncLayerConfig = encodeDescriptor(6, [2]);
   const streamDescriptor = encodeDescriptor(3, [0, 0, 0, ...decoderConfig, ...syncLayerConfig]);
@@ -51,7 +51,7 @@ function encodeSampleDescription(format: AdtsHeader): Parts {
     'mp4a',
     encodeFields(0, 1, 0, 0), // Data reference 1
     [encodeUint(channelConfiguration, 2), encodeUint(16, 2)],
-    // A rate that overflows the 16.16 field is written as 0. Decoders read `audioConfig`.
+    // A rate that overflows the 16.16 field is written as 0. Decoders read `decoderConfig`.
     encodeFields(0, sampleRate < FIXED_POINT_ONE ? sampleRate * FIXED_POINT_ONE : 0),
     encodeBox('esds', encodeFields(0), [Uint8Array.from(streamDescriptor)]),
   );
