@@ -1,4 +1,8 @@
-import { COMMIT_MARGIN_MS, DUPLICATE_WINDOW_MS } from '@dev/native-simulators/cueAudioSimulator';
+import {
+  COMMIT_MARGIN_MS,
+  DUPLICATE_WINDOW_MS,
+  isDuplicate,
+} from '@dev/native-simulators/cueAudioSimulator';
 import { CLIP_SAMPLE_RATE } from '@/domain/cues/clipSamples';
 import type { Cue } from '@/domain/cues/cue';
 import { i18n } from '@/i18n/i18n';
@@ -66,7 +70,7 @@ export function createBrowserCuePlayer(): BrowserCuePlayer {
     const newCues = schedule.cues
       .filter(({ startTimeMs }) => startTimeMs >= earliestTimeMs)
       .filter(({ startTimeMs }) => startTimeMs < earliestTimeMs + LOOKAHEAD_MS)
-      .filter(({ id }) => !committedCues.some(({ cue }) => cue.id === id))
+      .filter((cue) => !committedCues.some((committed) => isDuplicate(committed.cue, cue)))
       .map((cue) =>
         scheduleCue(cue, contextTime + (cue.startTimeMs - performanceTime) / 1000, schedule.volume),
       );

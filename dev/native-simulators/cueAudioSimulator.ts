@@ -3,7 +3,16 @@ import { createEmitter } from '@/services/emitter';
 
 /** The values of `CueQueue` in Swift and Kotlin. */
 export const COMMIT_MARGIN_MS = 40;
-export const DUPLICATE_WINDOW_MS = 1000;
+export const DUPLICATE_WINDOW_MS = 300;
+
+export function isDuplicate(
+  first: Omit<NativeCue, 'clipId'>,
+  second: Omit<NativeCue, 'clipId'>,
+): boolean {
+  return (
+    first.id === second.id && Math.abs(first.startTimeMs - second.startTimeMs) < DUPLICATE_WINDOW_MS
+  );
+}
 
 export type PlayedNativeCue = NativeCue & { volume: number };
 
@@ -41,11 +50,10 @@ export function createCueAudioSimulator(getMonotonicMs: () => number): CueAudioS
   function setSchedule(cues: NativeCue[], volume: number): void {
     takeDueCues();
     const nowMs = getMonotonicMs();
-    const takenIds = takenCues
-      .filter((cue) => cue.startTimeMs >= nowMs - DUPLICATE_WINDOW_MS)
-      .map((cue) => cue.id);
     pendingCues = cues
-      .filter((cue) => cue.startTimeMs >= nowMs && !takenIds.includes(cue.id))
+      .filter(
+        (cue) => cue.startTimeMs >= nowMs && !takenCues.some((taken) => isDuplicate(taken, cue)),
+      )
       .map((cue) => ({ ...cue, volume }));
   }
 

@@ -1,7 +1,7 @@
 import type { AppContext } from '@/application/AppContext';
 import { isCountdownOwned } from '@/application/countdown/countdownControls';
 import { isTimerOwned } from '@/application/timer/timerControls';
-import { synthesizeBeep } from '@/domain/cues/beeps';
+import { getBeepSamples } from '@/domain/cues/beeps';
 import { CUE_PHRASES, type CueSound } from '@/domain/cues/cue';
 import { getMaxDurationMs, getSpeechVariants } from '@/domain/cues/cueVariants';
 import { i18n } from '@/i18n/i18n';
@@ -20,7 +20,7 @@ type LoadState = { languageCode: string; missingSounds: Set<CueSound> };
 /** Loads a beep as every variant, so that each cue sounds until its speech is ready. */
 function loadBeeps({ cuePlayer }: Services): void {
   for (const phrase of CUE_PHRASES) {
-    const samples = synthesizeBeep(phrase);
+    const samples = getBeepSamples(phrase);
     for (const variant of ['beep' as const, ...getSpeechVariants(phrase)]) {
       cuePlayer.loadClip({ phrase, variant }, samples);
     }

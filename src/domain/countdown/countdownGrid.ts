@@ -22,8 +22,10 @@ function calculateBlockStartBeats(track: Track, beatMap: BeatMap): number[] {
   const endBeat = findBeat(track.durationMs);
   const anchorBeats = track.blockAnchorsMs.map(findBeat);
   const detectedBeats = (track.blockStartsMs ?? []).map(findBeat);
+  // A mix can be cut just after a block start, which analysis then finds in neither track.
+  if (findBeat(0) === -BEATS_PER_BLOCK) detectedBeats.unshift(-BEATS_PER_BLOCK);
 
-  const startBeats = detectedBeats.filter((beat) => beat < (anchorBeats[0] ?? endBeat));
+  const startBeats = detectedBeats.filter((beat) => beat < (anchorBeats[0] ?? Infinity));
   anchorBeats.forEach((anchorBeat, index) => {
     const limitBeat = anchorBeats[index + 1] ?? endBeat;
     for (let beat = anchorBeat; beat < limitBeat; beat += BEATS_PER_BLOCK) startBeats.push(beat);

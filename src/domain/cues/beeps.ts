@@ -21,8 +21,7 @@ const BEEP_PATTERNS: Record<CuePhrase, BeepPattern> = {
   finish: { frequenciesHz: [880, 1109, 1319, 1760], toneMs: 150 },
 };
 
-export function synthesizeBeep(phrase: CuePhrase): Float32Array {
-  const { frequenciesHz, toneMs } = BEEP_PATTERNS[phrase];
+function synthesizeBeep({ frequenciesHz, toneMs }: BeepPattern): Float32Array {
   const toneSampleCount = convertToSampleCount(toneMs);
   const rampSampleCount = convertToSampleCount(RAMP_MS);
   const samples = new Float32Array(frequenciesHz.length * toneSampleCount);
@@ -34,5 +33,14 @@ export function synthesizeBeep(phrase: CuePhrase): Float32Array {
       samples[toneIndex * toneSampleCount + index] = BEEP_AMPLITUDE * gain * Math.sin(angle);
     }
   });
+  return samples;
+}
+
+const samplesByPattern = new Map<BeepPattern, Float32Array>();
+
+export function getBeepSamples(phrase: CuePhrase): Float32Array {
+  const pattern = BEEP_PATTERNS[phrase];
+  const samples = samplesByPattern.get(pattern) ?? synthesizeBeep(pattern);
+  samplesByPattern.set(pattern, samples);
   return samples;
 }

@@ -6,8 +6,8 @@ import { selectSpeechVariant } from './cueVariants';
 
 /** Counts are scheduled this far beyond the last position report, so they outlast a JS stall. */
 const SCHEDULE_HORIZON_MS = 60_000;
-/** Covers the MP3 encoder delay of about 25 ms and the errors of two beat grids. */
-const BEAT_CONTINUITY_TOLERANCE_MS = 50;
+/** Covers the MP3 encoder delay of about 25 ms, and a grid that is extrapolated for one block. */
+const BEAT_CONTINUITY_TOLERANCE_MS = 80;
 
 export type CountdownEntry = {
   id: string;

@@ -32,10 +32,13 @@ export function addPositionReport(
   if (report.timestampMs < estimate.timestampMs) return history;
 
   const errorMs = report.positionMs - extrapolatePositionMs(estimate, report.timestampMs);
-  const isContinuous =
-    Math.abs(report.playbackRate - estimate.playbackRate) < RATE_TOLERANCE &&
-    Math.abs(errorMs) <= DISCONTINUITY_THRESHOLD_MS;
-  return isContinuous ? [report, ...history.slice(0, MAX_REPORT_COUNT - 1)] : [report];
+  if (Math.abs(errorMs) > DISCONTINUITY_THRESHOLD_MS) return [report];
+  if (estimate.playbackRate === 0) {
+    // Only jitter can put a report before the position from which playback started.
+    return [{ ...report, positionMs: Math.max(report.positionMs, estimate.positionMs) }];
+  }
+  const isSameRate = Math.abs(report.playbackRate - estimate.playbackRate) < RATE_TOLERANCE;
+  return isSameRate ? [report, ...history.slice(0, MAX_REPORT_COUNT - 1)] : [report];
 }
 
 /** Predicts the effect of a tempo command, because a JS stall can delay the engine's report of it. */

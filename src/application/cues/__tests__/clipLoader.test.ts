@@ -1,5 +1,5 @@
 import { createFakeSpeechRenderer } from '@dev/fakeSpeechRenderer';
-import { synthesizeBeep } from '@/domain/cues/beeps';
+import { getBeepSamples } from '@/domain/cues/beeps';
 import { convertBytesToSamples } from '@/domain/cues/clipSamples';
 import { i18n } from '@/i18n/i18n';
 import { createCueContext } from './createCueContext';
@@ -100,7 +100,7 @@ describe('startClipLoader', () => {
 
     const context = await loadClips(services);
 
-    expect(getClip(context, 'one-fast')).toEqual(synthesizeBeep('one'));
+    expect(getClip(context, 'one-fast')).toEqual(getBeepSamples('one'));
   });
 
   it('falls back to a beep when the voice renders silence', async () => {

@@ -7,6 +7,8 @@ import { startCueScheduler } from '@/application/cues/cueScheduler';
 import { createPlaybackController } from '@/application/playback/createPlaybackController';
 import { createGridTrack } from '@/domain/countdown/__tests__/createGridTrack';
 
+const ENGINE_EVENT_DELAY_MS = 1;
+
 /**
  * Returns a context that owns `productIds`, with the playback controller and the cue scheduler
  * running. It enables fake timers, whose monotonic time starts at 0.
@@ -25,7 +27,7 @@ export function createCueContext({
     services: {
       clock,
       cuePlayer: createFakeCuePlayer(clock),
-      playbackEngine: createFakePlaybackEngine(clock),
+      playbackEngine: createFakePlaybackEngine(clock, ENGINE_EVENT_DELAY_MS),
       speechRenderer: createFakeSpeechRenderer(),
       ...services,
     },

@@ -1,4 +1,4 @@
-import { synthesizeBeep } from '@/domain/cues/beeps';
+import { getBeepSamples } from '@/domain/cues/beeps';
 import {
   convertBytesToSamples,
   convertSamplesToBytes,
@@ -39,9 +39,9 @@ describe('convertBytesToSamples', () => {
   });
 });
 
-describe('synthesizeBeep', () => {
+describe('getBeepSamples', () => {
   it('makes a number 100 ms of 880 Hz', () => {
-    const samples = synthesizeBeep('three');
+    const samples = getBeepSamples('three');
 
     const cycleCount = samples.filter(
       (sample, index) => sample < 0 && samples[index - 1] >= 0,
@@ -50,7 +50,7 @@ describe('synthesizeBeep', () => {
   });
 
   it('gives each meaning its own sound', () => {
-    const beeps = ['one', 'go', 'rest', 'lastRound', 'finish'].map(synthesizeBeep);
+    const beeps = ['one', 'go', 'rest', 'lastRound', 'finish'].map(getBeepSamples);
 
     expect(new Set(beeps.map(String)).size).toBe(5);
   });

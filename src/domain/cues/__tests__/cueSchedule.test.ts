@@ -135,7 +135,25 @@ describe('createCueSchedule', () => {
       expect(after.cues[0]).toEqual(before.cues[3]);
     });
 
-    it('omits that count when the beat does not continue across the tracks', () => {
+    it('counts into a block that starts 20 ms before the cut between two tracks', () => {
+      const current = createCountdownEntry({ durationMs: 84_020 });
+      const next = createCountdownEntry({ blockStartsMs: [15_980, 31_980] });
+
+      const schedule = createSchedule({ nowMs: 70_000, current, next });
+
+      expect(formatCues(schedule)).toBe('four@82000 three@82500 two@83000 one@83500');
+    });
+
+    it('counts once when both tracks hold the block start at their cut', () => {
+      const current = createCountdownEntry({ durationMs: 68_010 });
+      const next = createCountdownEntry({ blockStartsMs: [0, 15_990] });
+
+      const schedule = createSchedule({ nowMs: 67_200, current, next });
+
+      expect(formatCues(schedule, 2)).toBe('one@67500 four@82001');
+    });
+
+    it('omits the count when the beat does not continue across the tracks', () => {
       const current = createCountdownEntry({ durationMs: 80_200 });
 
       expect(formatCues(createSchedule({ nowMs: 70_000, current, next: second }), 1)).toBe(

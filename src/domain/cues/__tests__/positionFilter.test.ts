@@ -25,6 +25,13 @@ describe('addPositionReport', () => {
     expect(addPositionReport([seekTarget], FIRST_REPORT)).toEqual([seekTarget]);
   });
 
+  it('does not move before the position from which playback started', () => {
+    const seekTarget = { positionMs: 60_000, timestampMs: 0, playbackRate: 0 };
+    const report = { positionMs: 59_990, timestampMs: 40, playbackRate: 1 };
+
+    expect(estimatePosition(addPositionReport([seekTarget], report)).positionMs).toBe(60_000);
+  });
+
   it('follows an audio clock that is 100 ppm fast to within 1 ms', () => {
     let history = [FIRST_REPORT];
 
