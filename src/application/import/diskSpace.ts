@@ -1,7 +1,7 @@
 import type { FileStorage } from '@/services/file-storage/FileStorage';
 
 /** An import leaves this much free, so that playlists and markers can still be saved. */
-export const RESERVED_BYTES = 16 * 1024 * 1024;
+const RESERVED_BYTES = 16 * 1024 * 1024;
 
 export async function hasSpaceFor(fileStorage: FileStorage, sizeBytes: number): Promise<boolean> {
   return (await fileStorage.getAvailableBytes()) >= sizeBytes + RESERVED_BYTES;

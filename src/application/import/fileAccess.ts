@@ -7,7 +7,7 @@ import type { Services } from '@/services/Services';
 
 /** Small enough that scanning one chunk takes a few milliseconds without a JIT. */
 export const CHUNK_BYTES = 128 * 1024;
-/** The largest tag or MP4 index that is loaded into memory. */
+/** The largest tag that is loaded into memory. */
 export const MAX_METADATA_BYTES = 32 * 1024 * 1024;
 
 const TIME_SLICE_MS = 4;

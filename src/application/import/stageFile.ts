@@ -53,6 +53,7 @@ async function prepareAudio(
   // iOS selects its parser by the extension, so the extension must name the real container.
   const audioPath = stagingArea.createPath((plan ?? containerInfo.value).container);
   if (plan !== null) {
+    if (!(await hasSpaceFor(fileStorage, reader.sizeBytes))) return createFailure('storageFull');
     await writeFile(fileStorage, audioPath, (writer) => executeRewrite(plan, reader, writer));
   }
   return createSuccess({ audioPath, isRewritten: plan !== null, tags });

@@ -59,7 +59,10 @@ async function readLibraryAfterRestart(services) {
 
 /** Imports `bytes` into a playlist of one track, with `fault` at the write `faultIndex`. */
 async function runImport(bytes, fault = null, faultIndex = -1) {
-  const fixture = createImportFixture({ playlists: [PLAYLIST], services: { clock: STOPPED_CLOCK } });
+  const fixture = createImportFixture({
+    playlists: [PLAYLIST],
+    services: { clock: STOPPED_CLOCK },
+  });
   const { services, stores } = fixture.context;
   await fixture.importFiles(
     [fixture.addSource('a.mp3', createTaggedMp3({ TIT2: 'Earlier' }))],
