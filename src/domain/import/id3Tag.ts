@@ -7,7 +7,7 @@ import {
   readUint,
 } from './bytes';
 
-export type Id3Frame = { id: string; flags: number; body: Uint8Array };
+type Id3Frame = { id: string; flags: number; body: Uint8Array };
 export type Id3Tag = { version: 3 | 4; frames: Id3Frame[] };
 
 export const ID3_HEADER_BYTES = 10;
