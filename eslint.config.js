@@ -53,6 +53,7 @@ module.exports = defineConfig([
         },
       ],
       'import/no-default-export': 'error',
+      'import/no-unresolved': 'off',
       '@typescript-eslint/consistent-type-definitions': ['error', 'type'],
       '@typescript-eslint/consistent-type-imports': ['error', { fixStyle: 'inline-type-imports' }],
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],

@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+import type { ColorName } from './theme/palette';
+import { usePalette } from './theme/PaletteContext';
+import { getMaxFontScale, TEXT_VARIANTS, type TextVariant } from './theme/typography';
+
+type AppTextProps = TextProps & {
+  variant?: TextVariant;
+  color?: ColorName;
+  isCentered?: boolean;
+  /** Gives every digit the same width, for figures that change or line up. */
+  isTabular?: boolean;
+};
+
+export function AppText({
+  variant = 'body',
+  color = variant === 'caption' || variant === 'overline' ? 'textSecondary' : 'textPrimary',
+  isCentered = false,
+  isTabular = false,
+  style,
+  ...textProps
+}: AppTextProps): ReactElement {
+  const palette = usePalette();
+  return (
+    <Text
+      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      {...textProps}
+      style={[
+        TEXT_VARIANTS[variant],
+        { color: palette[color] },
+        isCentered && styles.centered,
+        isTabular && styles.tabular,
+        style,
+      ]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
