@@ -1,4 +1,5 @@
 import type { FileStorage, SourceFile } from '@/services/file-storage/FileStorage';
+import { runAsync } from '@/services/file-storage/runAsync';
 
 export type FakeFileStorage = FileStorage & {
   /** The content of each file in the document directory, by relative path. */
@@ -9,11 +10,6 @@ export type FakeFileStorage = FileStorage & {
   setCapacityBytes: (capacityBytes: number) => void;
   setDocumentUri: (documentUri: string) => void;
 };
-
-/** Runs `operation` in a later microtask, so that an exception becomes a rejection. */
-function runAsync<Value>(operation: () => Value): Promise<Value> {
-  return Promise.resolve().then(operation);
-}
 
 function getBytes(contents: Map<string, Uint8Array>, key: string): Uint8Array {
   const bytes = contents.get(key);

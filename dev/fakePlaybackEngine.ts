@@ -23,7 +23,7 @@ export type FakePlaybackEngine = PlaybackEngine & {
 };
 
 /** A silent engine that runs on `setTimeout`. Each event arrives after `eventDelayMs`. */
-export function createFakePlaybackEngine(clock: Clock, eventDelayMs = 0): FakePlaybackEngine {
+export function createFakePlaybackEngine(clock: Clock, eventDelayMs = 1): FakePlaybackEngine {
   const emitter = createEmitter<PlaybackEvent>();
   const unplayableUris = new Set<string>();
   let state: PlaybackState = 'idle';

@@ -1,6 +1,8 @@
 import type { Services } from '@/services/Services';
 import { createStores } from '@/stores/createStores';
 import type { AppContext } from './AppContext';
+import { startCueScheduler } from './cues/cueScheduler';
+import { createImportQueue, type ImportQueue } from './import/createImportQueue';
 import { startCheckpoints } from './playback/checkpoints';
 import {
   createPlaybackController,
@@ -11,11 +13,13 @@ import {
   createPurchaseController,
   type PurchaseController,
 } from './purchases/createPurchaseController';
+import { startLanguageSelection } from './startLanguageSelection';
 import { loadRecords } from './storage/loadRecords';
 import { recoverFiles } from './storage/recoverFiles';
 import { startBackups } from './storage/startBackups';
 
 export type Application = AppContext & {
+  importQueue: ImportQueue;
   playback: PlaybackController;
   purchases: PurchaseController;
 };
@@ -24,13 +28,16 @@ export type Application = AppContext & {
 export function createApplication(services: Services): Application {
   const context: AppContext = { services, stores: createStores() };
   loadRecords(context);
-  void recoverFiles(context);
+  startLanguageSelection(context);
+  const filesRecovered = recoverFiles(context);
 
   const application: Application = {
     ...context,
+    importQueue: createImportQueue(context, filesRecovered),
     playback: createPlaybackController(context),
     purchases: createPurchaseController(context),
   };
+  startCueScheduler(context);
   startPlayHistory(context);
   startCheckpoints(context);
   startBackups(context);

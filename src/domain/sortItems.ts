@@ -1,7 +1,7 @@
 import { rankNames } from './text/rankNames';
 
 type SortOptions<Item> = {
-  getValue: (item: Item) => number;
+  getValue?: (item: Item) => number;
   getName: (item: Item) => string;
   locale: string;
 };
@@ -9,7 +9,7 @@ type SortOptions<Item> = {
 /** Returns `items` in ascending order of value, and items of equal value in order of name. */
 export function sortItems<Item>(
   items: readonly Item[],
-  { getValue, getName, locale }: SortOptions<Item>,
+  { getValue = () => 0, getName, locale }: SortOptions<Item>,
 ): Item[] {
   const rankByName = rankNames(items.map(getName), locale);
   return items

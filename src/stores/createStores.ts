@@ -16,6 +16,8 @@ export type StoreStates = {
   imports: ImportState;
   purchases: PurchaseState;
   network: { isOnline: boolean };
+  /** Player's toggle. Null until the user changes it, while the default from Settings applies. */
+  display: { keepScreenOn: boolean | null };
   toast: ToastState;
 };
 
@@ -34,6 +36,7 @@ export function createStores(): Stores {
     imports: createStateStore(INITIAL_IMPORT_STATE),
     purchases: createStateStore(INITIAL_PURCHASE_STATE),
     network: createStateStore({ isOnline: true }),
+    display: createStateStore({ keepScreenOn: null }),
     toast: createStateStore({ toast: null }),
   };
 }

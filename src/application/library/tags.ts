@@ -20,7 +20,6 @@ export function listTags(customTags: ReadonlyMap<string, Tag>, language: string)
     name: i18n.t(`tags.presets.${id}`, { lng: language }),
   }));
   const sortedCustomTags = sortItems([...customTags.values()], {
-    getValue: () => 0,
     getName: (tag) => tag.name,
     locale: language,
   });

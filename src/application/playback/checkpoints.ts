@@ -4,6 +4,24 @@ import { saveSingleton, type WriteResult } from '@/application/storage/saveRecor
 /** Statuses arrive every second, or 1.3 s of track time at +30%, so a checkpoint lags under 5 s. */
 const CHECKPOINT_INTERVAL_MS = 3000;
 
+type ResumeOffer = { playlistName: string; trackTitle: string; positionMs: number };
+
+/** Describes the checkpoint, unless a playlist is loaded or the checkpoint's entry is gone. */
+export function getResumeOffer({ stores }: AppContext): ResumeOffer | null {
+  const { playbackCheckpoint: checkpoint, playlists, tracks } = stores.records.getState();
+  if (checkpoint === null || stores.playback.getState().playlistId !== null) return null;
+
+  const playlist = playlists.get(checkpoint.playlistId);
+  const entry = playlist?.entries.find(({ id }) => id === checkpoint.entryId);
+  const track = entry && tracks.get(entry.trackId);
+  if (playlist === undefined || track === undefined) return null;
+  return {
+    playlistName: playlist.name,
+    trackTitle: track.title,
+    positionMs: checkpoint.positionMs,
+  };
+}
+
 export function discardCheckpoint(context: AppContext): WriteResult {
   return saveSingleton(context, 'playbackCheckpoint', null);
 }

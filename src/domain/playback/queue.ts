@@ -1,5 +1,7 @@
 import { insertItem } from '@/domain/arrays';
+import { calculateTotalDurationMs, resolveEntries } from '@/domain/playlists/entries';
 import type { PlaylistTrack } from '@/domain/playlists/playlist';
+import type { Track } from '@/domain/tracks/track';
 import type { PlaybackSession } from './playbackSession';
 
 type QueueCursor = Pick<PlaybackSession, 'queue' | 'queueIndex'>;
@@ -27,6 +29,18 @@ export function reconcileQueue(
   const insertionIndex =
     successor === undefined ? entries.length : indexByEntryId.get(successor.id)!;
   return { queue: insertItem(entries, insertionIndex, currentEntry), queueIndex: insertionIndex };
+}
+
+/** Returns the wall-clock duration of the playable entries after the current one. */
+export function calculateUpcomingDurationMs(
+  { queue, queueIndex }: QueueCursor,
+  tracks: ReadonlyMap<string, Track>,
+  unavailableTrackIds: ReadonlySet<string>,
+): number {
+  const entries = queue
+    .slice(queueIndex + 1)
+    .filter(({ trackId }) => !unavailableTrackIds.has(trackId));
+  return calculateTotalDurationMs(resolveEntries(entries, tracks));
 }
 
 /** Returns the nearest playable entry after (`step` 1) or before (`step` -1) the current one. */
