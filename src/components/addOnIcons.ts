@@ -1,0 +1,1 @@
+export const ADD_ON_ICONS = { timer: 'timer', countdown: 'megaphone' } as const;

@@ -1,0 +1,40 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useApplication } from '@/hooks/useApplication';
+import type { ImportItem } from '@/stores/importState';
+import { AppText } from '@/ui/AppText';
+import { Button } from '@/ui/Button';
+import { ButtonRow } from '@/ui/ButtonRow';
+import { Divider } from '@/ui/Divider';
+import { SwitchRow } from '@/ui/SwitchRow';
+
+type DuplicatePromptProps = { item: ImportItem; canApplyToAll: boolean };
+
+export function DuplicatePrompt({ item, canApplyToAll }: DuplicatePromptProps): ReactElement {
+  const { t } = useTranslation();
+  const { resolveDuplicate } = useApplication().importQueue;
+  const [applyToAll, setApplyToAll] = useState(false);
+
+  return (
+    <>
+      <Divider />
+      <AppText variant="bodyBold" role="alert" numberOfLines={3}>
+        {t('import.duplicateQuestion', { title: item.name })}
+      </AppText>
+      {canApplyToAll && (
+        <SwitchRow label={t('import.applyToAll')} isChecked={applyToAll} onChange={setApplyToAll} />
+      )}
+      <ButtonRow>
+        <Button
+          label={t('import.keepBoth')}
+          variant="tonal"
+          onPress={() => resolveDuplicate(item.id, 'keepBoth', { applyToAll })}
+        />
+        <Button
+          label={t('import.skip')}
+          onPress={() => resolveDuplicate(item.id, 'skip', { applyToAll })}
+        />
+      </ButtonRow>
+    </>
+  );
+}
