@@ -1,0 +1,3 @@
+export type PlaylistOverlay =
+  | { type: 'menu' | 'tags' | 'targetBpm' | 'import' | 'delete' }
+  | { type: 'entry' | 'tapTempo'; entryId: string };
