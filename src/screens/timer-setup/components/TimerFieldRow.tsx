@@ -1,0 +1,62 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { parseTimerField, stepTimerField, type TimerField } from '@/domain/timer/timerDraft';
+import { TIMER_RANGES } from '@/domain/timer/timerPreset';
+import { AppTextInput } from '@/ui/AppTextInput';
+import { FieldError } from '@/ui/FieldError';
+import { layout } from '@/ui/layout';
+import { Stepper } from '@/ui/Stepper';
+import { usePalette } from '@/ui/theme/PaletteContext';
+import { TitleBlock } from '@/ui/TitleBlock';
+
+const INPUT_WIDTH = 52;
+
+type TimerFieldRowProps = { field: TimerField; text: string; onChange: (text: string) => void };
+
+export function TimerFieldRow({ field, text, onChange }: TimerFieldRowProps): ReactElement {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const { fontScale } = useWindowDimensions();
+  const { minimum, maximum } = TIMER_RANGES[field];
+  const name = t(`timer.fields.${field}`);
+  const value = parseTimerField(field, text);
+
+  return (
+    <View style={styles.field}>
+      <View style={layout.compactRow}>
+        <TitleBlock title={name} subtitle={field === 'rounds' ? undefined : t('timer.seconds')} />
+        <Stepper
+          decrementLabel={t('timer.decrease', { name })}
+          incrementLabel={t('timer.increase', { name })}
+          canDecrement={value !== minimum}
+          canIncrement={value !== maximum}
+          onStep={(direction) => onChange(stepTimerField(field, text, direction))}
+        >
+          <AppTextInput
+            label={name}
+            variant="title"
+            inputMode="numeric"
+            selectTextOnFocus
+            value={text}
+            onChangeText={onChange}
+            onBlur={() => onChange(String(value ?? text))}
+            style={[
+              styles.input,
+              {
+                width: INPUT_WIDTH * fontScale,
+                borderColor: value === null ? palette.error : palette.surfaceVariant,
+              },
+            ]}
+          />
+        </Stepper>
+      </View>
+      {value === null && <FieldError message={t('timer.outOfRange', { minimum, maximum })} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { paddingTop: 10, gap: 4 },
+  input: { textAlign: 'center', borderBottomWidth: 2 },
+});
