@@ -3,6 +3,11 @@ import type { FileStorage, SourceFile } from '@/services/file-storage/FileStorag
 
 type StoredFile = { blob: Blob; objectUrl: string };
 
+/** Browsers detect every image format from its content except SVG, which the demo covers use. */
+function getMediaType(path: string): string {
+  return path.endsWith('.svg') ? 'image/svg+xml' : '';
+}
+
 /** An empty resource, which fails to load as audio and as an image. */
 const MISSING_FILE_URI = 'data:,';
 
@@ -34,7 +39,7 @@ export async function createBrowserFileStorage(): Promise<FileStorage> {
   }
 
   async function writeFile(path: string, content: BlobPart[]): Promise<void> {
-    const blob = new Blob(content);
+    const blob = new Blob(content, { type: getMediaType(path) });
     await set(path, blob, database);
     registerFile(path, blob);
   }
