@@ -14,7 +14,7 @@ export function isDuplicate(
   );
 }
 
-export type PlayedNativeCue = NativeCue & { volume: number };
+type PlayedNativeCue = NativeCue & { volume: number };
 
 type TimerService = { title: string; text: string; stopTimeMs: number };
 

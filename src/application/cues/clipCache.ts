@@ -12,13 +12,14 @@ export function getClipPath(languageCode: string, text: string, sound: CueSound)
   return `${CUE_DIRECTORY}/${languageCode}-${encodedText.join('_')}-${getMaxDurationMs(sound)}.pcm`;
 }
 
-/** Resolves to null if `path` is not cached. */
+/** Resolves to null if `path` does not exist, or is empty as it can be after a power loss. */
 export async function readClip(storage: FileStorage, path: string): Promise<Float32Array | null> {
   const cachedPaths = await storage.listFiles(CUE_DIRECTORY);
   if (!cachedPaths.includes(path)) return null;
 
   const reader = await storage.openReader(path);
   try {
+    if (reader.sizeBytes === 0) return null;
     return convertBytesToSamples(await reader.readBytes(0, reader.sizeBytes));
   } finally {
     await reader.close();

@@ -19,7 +19,7 @@ export type TimerStatus = {
   isPaused: boolean;
 };
 
-export function calculateElapsedMs(session: TimerSession, monotonicMs: number): number {
+function calculateElapsedMs(session: TimerSession, monotonicMs: number): number {
   if (session.resumeTimeMs === null) return session.elapsedMs;
   return session.elapsedMs + Math.max(0, monotonicMs - session.resumeTimeMs);
 }

@@ -1,7 +1,7 @@
 import type { Cue, CueSound } from '@/domain/cues/cue';
 import type { Subscribe } from '@/services/emitter';
 
-export type BackgroundSession = {
+type BackgroundSession = {
   /** The session ends by itself after this time, also if JS is suspended. */
   durationMs: number;
   /** Translated text for the notification that Android requires. */
@@ -10,7 +10,7 @@ export type BackgroundSession = {
 };
 
 /** A call began or the output device was disconnected. The player has discarded its schedule. */
-export type CueInterruption = { timestampMs: number };
+type CueInterruption = { timestampMs: number };
 
 /** Plays clips over the music at scheduled times, without JS, audio focus or ducking. */
 export type CuePlayer = {

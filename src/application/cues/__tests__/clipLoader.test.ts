@@ -80,6 +80,15 @@ describe('startClipLoader', () => {
     expect(getClipDurationMs(context, 'go-normal')).toBe(520);
   });
 
+  it('renders a clip again if its cached file is empty', async () => {
+    const { fileStorage } = (await loadClips()).services;
+    fileStorage.files.forEach((_bytes, path) => fileStorage.files.set(path, new Uint8Array()));
+
+    const context = await loadClips({ ...createSpeechServices(), fileStorage });
+
+    expect(getClipDurationMs(context, 'go-normal')).toBe(520);
+  });
+
   it('renders nothing until an add-on is owned', async () => {
     const context = await loadClips(createSpeechServices(), ['ad_free']);
     expect(context.services.speechRenderer.renderedUtterances).toEqual([]);
