@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Platform } from 'react-native';
 import { createSourceFile } from '@/services/file-storage/sourceFiles';
+import { stageTemporaryCopy } from '@/services/file-storage/temporaryCopies';
 import type { FilePicker } from './FilePicker';
 
 /** Android providers also report M4A and AAC files with these types. The import validates each file. */
@@ -21,8 +22,9 @@ export function createDeviceFilePicker(): FilePicker {
           // This copy runs on the main thread, and one failure rejects the whole selection.
           copyToCacheDirectory: false,
         });
+        // iOS deletes its copies after about 60 s, before a long import queue reaches them.
         return (assets ?? []).map(({ uri, name, size, mimeType }) =>
-          createSourceFile(uri, { name, sizeBytes: size, mimeType }),
+          createSourceFile(stageTemporaryCopy(uri), { name, sizeBytes: size, mimeType }),
         );
       } finally {
         isPickerOpen = false;

@@ -1,4 +1,5 @@
 import { requireContentResolverModule } from '@modules/content-resolver';
+import { Paths } from 'expo-file-system';
 import type { SourceFile } from './FileStorage';
 
 type ProviderDetails = { name: string | null; sizeBytes?: number | null; mimeType?: string | null };
@@ -8,14 +9,23 @@ export const FILE_EXTENSION_PATTERN = /\.[a-z][a-z0-9]{2,3}$/i;
 
 const EXTENSIONS = [
   { extension: '.mp3', mimeTypePattern: /^audio\/(x-)?(mpeg|mp3)$/ },
-  { extension: '.m4a', mimeTypePattern: /^audio\/(x-)?(mp4|m4a)$/ },
+  { extension: '.m4a', mimeTypePattern: /^audio\/(x-)?(mp4|m4a|mp4a-latm)$/ },
   { extension: '.aac', mimeTypePattern: /^audio\/(x-)?aac(-adts)?$/ },
   { extension: '.wav', mimeTypePattern: /^audio\/(x-|vnd\.)?wave?$/ },
 ];
 
+function getBaseName(uri: string): string {
+  try {
+    return Paths.basename(uri);
+  } catch {
+    // Decoding fails when the sending app left a literal % in `uri`.
+    return uri.slice(uri.lastIndexOf('/') + 1);
+  }
+}
+
 /** Providers can omit the name or its extension, and report an unknown size as 0 or -1. */
 export function createSourceFile(uri: string, details: ProviderDetails): SourceFile {
-  const name = details.name ?? uri.slice(uri.lastIndexOf('/') + 1);
+  const name = details.name ?? getBaseName(uri);
   const sizeBytes = details.sizeBytes ?? 0;
   const match = EXTENSIONS.find(({ mimeTypePattern }) => details.mimeType?.match(mimeTypePattern));
   return {

@@ -39,3 +39,19 @@ export function isTemporaryCopy(uri: string): boolean {
     fileUri.startsWith(getCanonicalUri(directory)),
   );
 }
+
+/**
+ * Moves the app's own copy at `uri` to the staging directory and returns its new URI. Returns any
+ * other URI unchanged.
+ */
+export function stageTemporaryCopy(uri: string): string {
+  if (!isTemporaryCopy(uri)) return uri;
+  try {
+    const stagingFile = allocateStagingFile();
+    new File(uri).moveSync(stagingFile);
+    return stagingFile.uri;
+  } catch {
+    // The disk is full or the file is missing. The import of `uri` reports that to the user.
+    return uri;
+  }
+}

@@ -2,11 +2,11 @@ import { File } from 'expo-file-system';
 import { Linking } from 'react-native';
 import type { SourceFile } from '@/services/file-storage/FileStorage';
 import {
-  allocateStagingFile,
   deleteIfExists,
   getInboxDirectory,
   getStagingDirectory,
   isTemporaryCopy,
+  stageTemporaryCopy,
 } from '@/services/file-storage/temporaryCopies';
 
 /**
@@ -19,13 +19,7 @@ function stageFile(url: string): SourceFile[] {
   if (!file.exists) return [];
 
   const { name, size } = file;
-  try {
-    file.moveSync(allocateStagingFile());
-  } catch {
-    // A full disk cannot create the staging directory. The import reports that to the user.
-    return [{ uri: url, name, sizeBytes: size }];
-  }
-  return [{ uri: file.uri, name, sizeBytes: size }];
+  return [{ uri: stageTemporaryCopy(url), name, sizeBytes: size }];
 }
 
 /** Reports the files that launched the app, then each file that is opened in it. */

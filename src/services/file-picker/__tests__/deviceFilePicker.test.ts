@@ -1,8 +1,16 @@
 import { type DocumentPickerAsset, getDocumentAsync } from 'expo-document-picker';
+import { Directory } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { createDeviceFilePicker } from '@/services/file-picker/deviceFilePicker';
+import {
+  CONTAINER_URI,
+  readFile,
+  writeFile,
+} from '@/services/file-storage/__tests__/mockFileSystem';
+import { isTemporaryCopy } from '@/services/file-storage/temporaryCopies';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-crypto', () => require('node:crypto'));
 
 const mockGetDocument = jest.mocked(getDocumentAsync);
 const URI = 'content://com.example.drive/document/7';
@@ -56,6 +64,7 @@ describe('pickFiles', () => {
   it.each([
     ['Mix 2024.10', 'audio/mpeg', 'Mix 2024.10.mp3'],
     ['Song', 'audio/x-m4a', 'Song.m4a'],
+    ['Song', 'audio/mp4a-latm', 'Song.m4a'],
     ['Song', 'audio/aac-adts', 'Song.aac'],
     ['Song', 'audio/x-wav', 'Song.wav'],
     ['Song.m4p', 'audio/mp4', 'Song.m4p'],
@@ -80,5 +89,37 @@ describe('pickFiles', () => {
     await picker.pickFiles();
 
     expect(mockGetDocument).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('the copy that iOS makes of a picked file', () => {
+  const INBOX_URI = `${CONTAINER_URI}tmp/com.fourcount.app-Inbox/`;
+
+  it('is readable after iOS deletes the directory that it was in', async () => {
+    const file = await pickAsset({ uri: writeFile(`${INBOX_URI}Song.mp3`) });
+
+    new Directory(INBOX_URI).delete();
+
+    expect(readFile(file.uri)).toBe('audio');
+  });
+
+  it('is not replaced by a later file of the same name', async () => {
+    const firstFile = await pickAsset({ uri: writeFile(`${INBOX_URI}01.mp3`, 'first') });
+
+    await pickAsset({ uri: writeFile(`${INBOX_URI}01.mp3`, 'second') });
+
+    expect(readFile(firstFile.uri)).toBe('first');
+  });
+
+  it('stays a temporary copy, which the import moves or deletes', async () => {
+    const file = await pickAsset({ uri: writeFile(`${INBOX_URI}Song.mp3`) });
+
+    expect(isTemporaryCopy(file.uri)).toBe(true);
+  });
+
+  it('keeps its URI when it cannot be moved', async () => {
+    const uri = `${INBOX_URI}Missing.mp3`;
+
+    expect(await pickAsset({ uri })).toMatchObject({ uri });
   });
 });

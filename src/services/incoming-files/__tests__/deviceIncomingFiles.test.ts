@@ -161,6 +161,22 @@ describe('on Android', () => {
     ]);
   });
 
+  it.each([
+    ['content://files/Caf%C3%A9%20%231.mp3', 'Café #1.mp3'],
+    ['content://files/document/primary%3AMusic%2FSong.mp3', 'Song.mp3'],
+    ['content://files/100%.mp3', '100%.mp3'],
+    ['content://files/7', '7.mp3'],
+  ])('names %s "%s" when its provider reports no name', async (uri, expectedName) => {
+    mockModule.queryDetails.mockResolvedValue({
+      name: null,
+      sizeBytes: null,
+      mimeType: 'audio/mpeg',
+    });
+    await receiveIntent([uri]);
+
+    expect(await collectBatches()).toMatchObject([[{ name: expectedName }]]);
+  });
+
   it('ignores an intent that Android repeats from Recents', async () => {
     await receiveIntent([CONTENT_URI], { isFromHistory: true });
 
