@@ -5,8 +5,6 @@ import type { MusicLibrary, MusicLibraryItem } from './MusicLibrary';
 
 // expo-media-library is imported on use: iOS builds do not link it, so its import throws there.
 
-/** Limits the time that the JS thread spends converting one native result. */
-const PAGE_SIZE = 1000;
 const IS_WRITE_ONLY = false;
 
 function createItem({ id, filename, duration }: AssetMetadata): MusicLibraryItem {
@@ -21,17 +19,9 @@ function createItem({ id, filename, duration }: AssetMetadata): MusicLibraryItem
 
 async function listItems(): Promise<MusicLibraryItem[]> {
   const { AssetField, MediaType, Query } = await import('expo-media-library');
-  const items: MusicLibraryItem[] = [];
-  let page: AssetMetadata[];
-  do {
-    page = await new Query()
-      .eq(AssetField.MEDIA_TYPE, MediaType.AUDIO)
-      .offset(items.length)
-      .limit(PAGE_SIZE)
-      .exeForMetadata();
-    items.push(...page.map(createItem));
-  } while (page.length === PAGE_SIZE);
-  return items;
+  // A Query cannot sort by a unique column, so pages of it could repeat or omit a row.
+  const assets = await new Query().eq(AssetField.MEDIA_TYPE, MediaType.AUDIO).exeForMetadata();
+  return assets.map(createItem);
 }
 
 /** An item's id is the content URI of an ordinary file, which carries its own tags. */
