@@ -1,4 +1,5 @@
 import { StoreBilling, type NativeTransaction } from '@modules/store-billing';
+import { Platform } from 'react-native';
 import { isProductId, type ProductId } from '@/domain/entitlements/products';
 import { createFailure, createSuccess, type Result } from '@/domain/result';
 import { createEmitter } from '@/services/emitter';
@@ -46,7 +47,7 @@ async function queryOwnedProductIds(): Promise<ProductId[]> {
     .filter(isProductId);
 }
 
-async function purchaseProduct(productId: ProductId): Promise<PurchaseOutcome> {
+async function runPurchaseFlow(productId: ProductId): Promise<PurchaseOutcome> {
   const result = await StoreBilling.purchase(productId);
   if (result.status !== 'completed' && result.status !== 'alreadyOwned') return result.status;
 
@@ -62,14 +63,35 @@ async function purchaseProduct(productId: ProductId): Promise<PurchaseOutcome> {
   return productTransactions.some(({ state }) => state === 'pending') ? 'pending' : 'refused';
 }
 
+/** Resolves to false if the query fails. */
+async function isProductOwned(productId: ProductId): Promise<boolean> {
+  const result = await catchStoreError(queryOwnedProductIds());
+  return result.ok && result.value.includes(productId);
+}
+
+async function purchaseProduct(productId: ProductId): Promise<PurchaseOutcome> {
+  const result = await catchStoreError(runPurchaseFlow(productId));
+  if (result.ok) return result.value;
+  // A store can report an error after it has taken the payment.
+  return (await isProductOwned(productId)) ? 'purchased' : result.error;
+}
+
+async function restorePurchases(): Promise<Result<ProductId[], 'unavailable' | 'cancelled'>> {
+  // Google Play synchronises the account by itself.
+  if (Platform.OS === 'ios') {
+    const result = await catchStoreError(StoreBilling.synchronizeAccount());
+    if (!result.ok) return result;
+    if (result.value === 'cancelled') return createFailure('cancelled');
+  }
+  return catchStoreError(queryOwnedProductIds());
+}
+
 export function createDeviceBilling(): Billing {
   const emitter = createEmitter<BillingEvent>();
 
   /** The account may own the product through another transaction, such as a second purchase. */
   async function handleRevocation(productId: ProductId): Promise<void> {
-    const result = await catchStoreError(queryOwnedProductIds());
-    const isStillOwned = result.ok && result.value.includes(productId);
-    if (!isStillOwned) emitter.emit({ type: 'refunded', productId });
+    if (!(await isProductOwned(productId))) emitter.emit({ type: 'refunded', productId });
   }
 
   StoreBilling.addListener('onTransactionUpdate', (transaction) => {
@@ -83,16 +105,8 @@ export function createDeviceBilling(): Billing {
 
   return {
     getProducts: (productIds) => catchStoreError(queryProducts(productIds)),
-    purchase: async (productId) => {
-      const result = await catchStoreError(purchaseProduct(productId));
-      return result.ok ? result.value : result.error;
-    },
-    restore: async () => {
-      const result = await catchStoreError(StoreBilling.synchronizeAccount());
-      if (!result.ok) return result;
-      if (result.value === 'cancelled') return createFailure('cancelled');
-      return catchStoreError(queryOwnedProductIds());
-    },
+    purchase: purchaseProduct,
+    restore: restorePurchases,
     getEntitlements: () => catchStoreError(queryOwnedProductIds()),
     subscribe: emitter.subscribe,
   };

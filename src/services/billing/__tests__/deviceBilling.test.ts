@@ -1,4 +1,5 @@
 import { StoreBilling } from '@modules/store-billing';
+import { Platform } from 'react-native';
 import { createDeviceBilling } from '@/services/billing/deviceBilling';
 
 jest.mock('@modules/store-billing', () => ({
@@ -50,6 +51,7 @@ async function emitTransactionUpdate(overrides) {
 
 beforeEach(() => {
   jest.resetAllMocks();
+  jest.replaceProperty(Platform, 'OS', 'ios');
   jest.spyOn(console, 'warn').mockImplementation();
   StoreBilling.getTransactions.mockResolvedValue([]);
   StoreBilling.finishTransaction.mockResolvedValue(undefined);
@@ -97,6 +99,23 @@ describe('purchase', () => {
 
     expect(await billing.purchase('timer')).toBe('unavailable');
   });
+
+  it('succeeds when the store rejects after it has taken the payment', async () => {
+    StoreBilling.purchase.mockRejectedValue(STORE_ERROR);
+    mockAccountTransaction();
+
+    expect(await billing.purchase('timer')).toBe('purchased');
+  });
+
+  it.each([{ isVerified: false }, { state: 'pending' }, { productId: 'countdown' }])(
+    'grants nothing after a rejection for a transaction with %j',
+    async (overrides) => {
+      StoreBilling.purchase.mockRejectedValue(STORE_ERROR);
+      mockAccountTransaction(overrides);
+
+      expect(await billing.purchase('timer')).toBe('unavailable');
+    },
+  );
 
   it('finishes the transaction', async () => {
     mockCompletedPurchase();
@@ -197,6 +216,14 @@ describe('restore', () => {
     });
 
     expect(await billing.restore()).toEqual({ ok: true, value: ['timer'] });
+  });
+
+  it('does not synchronise on Android, where the native function does not exist', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    mockAccountTransaction();
+
+    expect(await billing.restore()).toEqual({ ok: true, value: ['timer'] });
+    expect(StoreBilling.synchronizeAccount).not.toHaveBeenCalled();
   });
 
   it('returns cancelled when the user dismisses the sign-in prompt', async () => {
