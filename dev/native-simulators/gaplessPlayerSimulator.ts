@@ -26,7 +26,7 @@ export function createGaplessPlayerSimulator(runtime: SimulatorRuntime): Gapless
 
   function interruptPlayback(): void {
     player.setPlayWhenReady(false);
-    sendEvent('onInterruption');
+    sendEvent('onPlayerInterruption');
   }
 
   const nativeModule: GaplessPlayerModule = {

@@ -12,7 +12,7 @@ export function createGaplessPlayerEngine(
 ): PlaybackEngine {
   const { emit, subscribe } = createEmitter<NativePlayerEvent>();
   nativeModule.addListener('onStatusChange', () => emit({ type: 'statusChanged' }));
-  nativeModule.addListener('onInterruption', () => emit({ type: 'interruption' }));
+  nativeModule.addListener('onPlayerInterruption', () => emit({ type: 'interruption' }));
   nativeModule.addListener('onMediaServicesReset', () => emit({ type: 'reset' }));
   nativeModule.addListener('onRemoteCommand', (command) =>
     emit({ type: 'remoteCommand', command }),
