@@ -93,10 +93,20 @@ export function createTrackPlayerSimulator(runtime: SimulatorRuntime): TrackPlay
     }
   }
 
+  function seekBy(offsetSec: number): void {
+    const { itemKey, positionMs } = player.getOutput();
+    player.seekInItem(itemKey, positionMs + offsetSec * 1000);
+  }
+
+  function addTracks(tracks: Track[]): void {
+    player.appendItems(tracks.map(convertTrack));
+    // KotlinAudio then calls `prepare`, which loads a failed track again.
+    if (player.getState().phase === 'failed') seekBy(0);
+  }
+
   const binding: TrackPlayerBinding = {
     setQueue: (tracks) => callNative(() => player.replaceItems(tracks.map(convertTrack))),
-    add: (tracks: Track | Track[]) =>
-      callNative(() => player.appendItems([tracks].flat().map(convertTrack))),
+    add: (tracks: Track | Track[]) => callNative(() => addTracks([tracks].flat())),
     removeUpcomingTracks: () => callNative(player.removeUpcomingItems),
     reset: () =>
       callNative(() => {
@@ -105,11 +115,7 @@ export function createTrackPlayerSimulator(runtime: SimulatorRuntime): TrackPlay
       }),
     play: () => callNative(() => player.setPlayWhenReady(true)),
     pause: () => callNative(() => player.setPlayWhenReady(false)),
-    seekBy: (offsetSec) =>
-      callNative(() => {
-        const { itemKey, positionMs } = player.getOutput();
-        player.seekInItem(itemKey, positionMs + offsetSec * 1000);
-      }),
+    seekBy: (offsetSec) => callNative(() => seekBy(offsetSec)),
     setVolume: (volume) => callNative(() => audioFocus.setVolume(volume)),
     setTrackRate: (key, rate) => callNative(() => player.setItemRate(key, rate)),
     seekInTrack: (key, positionSec) => callNative(() => player.seekInItem(key, positionSec * 1000)),

@@ -1,5 +1,6 @@
 import type { Clock } from '@/services/clock/Clock';
 import { createEmitter } from '@/services/emitter';
+import { createCommandQueue } from './commandQueue';
 import type { NativePlayer, NativePlayerEvent } from './NativePlayer';
 import type { EngineStatus, PlaybackEngine, PlaybackEvent, PlaybackItem } from './PlaybackEngine';
 
@@ -12,15 +13,9 @@ export function createNativePlaybackEngine(player: NativePlayer, clock: Clock): 
   let isPlayRequested = false;
   let failedItemKey: string | null = null;
   let lastPositionMs = 0;
-  let lastCommand: Promise<unknown> = Promise.resolve();
-  let isStatusReadQueued = false;
-
-  /** A rejection reaches the caller and does not block later commands. */
-  function enqueueCommand(command: () => Promise<void>): Promise<void> {
-    const result = lastCommand.then(command);
-    lastCommand = Promise.allSettled([result]);
-    return result;
-  }
+  const { enqueueCommand, enqueueStatusRead, hasWaitingCommand } = createCommandQueue(async () => {
+    if (currentItem !== null) await reportStatus();
+  });
 
   /** Skips `command` if there is no current item by its turn; otherwise reports its effect. */
   function enqueueItemCommand(command: (item: PlaybackItem) => Promise<void>): Promise<void> {
@@ -48,8 +43,11 @@ export function createNativePlaybackEngine(player: NativePlayer, clock: Clock): 
   }
 
   async function reportStatus(): Promise<void> {
+    const playbackRateAtRead = currentItem?.playbackRate;
     const status = await player.getStatus();
     if (status === null) return;
+    // A stale status would undo a seek, pause or rate change in the caller. A newer one follows.
+    const isStale = hasWaitingCommand() || currentItem?.playbackRate !== playbackRateAtRead;
     const { itemKey, position, errorMessage } = status;
     if (itemKey === nextItem?.key) {
       currentItem = nextItem;
@@ -66,7 +64,7 @@ export function createNativePlaybackEngine(player: NativePlayer, clock: Clock): 
       // Otherwise Android's notification can restart the ended item without a remote command.
       await pausePlayer();
       finishPlayback(currentItem);
-    } else {
+    } else if (!isStale) {
       emitStatus({ itemKey, state: status.isPaused ? 'paused' : 'playing', position });
     }
   }
@@ -89,13 +87,18 @@ export function createNativePlaybackEngine(player: NativePlayer, clock: Clock): 
     else nextItem = item;
   }
 
-  function handleStatusChange(): void {
-    if (isStatusReadQueued) return;
-    isStatusReadQueued = true;
-    void enqueueCommand(async () => {
-      isStatusReadQueued = false;
-      if (currentItem !== null) await reportStatus();
-    });
+  function applyPlaybackRate(itemKey: string, playbackRate: number): Promise<void> {
+    if (currentItem?.key === itemKey) currentItem = { ...currentItem, playbackRate };
+    if (nextItem?.key === itemKey) nextItem = { ...nextItem, playbackRate };
+    return player.setPlaybackRate(itemKey, playbackRate);
+  }
+
+  function setPlaybackRate(itemKey: string, playbackRate: number): Promise<void> {
+    if (itemKey !== currentItem?.key || hasWaitingCommand()) {
+      return enqueueItemCommand(() => applyPlaybackRate(itemKey, playbackRate));
+    }
+    // In the queue, each step of a slider drag would wait for the replies to the previous one.
+    return applyPlaybackRate(itemKey, playbackRate).then(enqueueStatusRead);
   }
 
   function handleInterruption(): void {
@@ -113,7 +116,7 @@ export function createNativePlaybackEngine(player: NativePlayer, clock: Clock): 
   player.subscribe((event: NativePlayerEvent) => {
     switch (event.type) {
       case 'statusChanged':
-        return handleStatusChange();
+        return enqueueStatusRead();
       case 'interruption':
         return handleInterruption();
       case 'reset':
@@ -135,14 +138,10 @@ export function createNativePlaybackEngine(player: NativePlayer, clock: Clock): 
       }),
     setNextItem: (currentItemKey, item) =>
       enqueueItemCommand(async ({ key }) => {
-        if (key === currentItemKey) await replaceNextItem(item);
+        // Android would load a failed item again, and could report its error for the replacement.
+        if (key === currentItemKey && key !== failedItemKey) await replaceNextItem(item);
       }),
-    setPlaybackRate: (itemKey, playbackRate) =>
-      enqueueItemCommand((item) => {
-        if (item.key === itemKey) currentItem = { ...item, playbackRate };
-        if (nextItem?.key === itemKey) nextItem = { ...nextItem, playbackRate };
-        return player.setPlaybackRate(itemKey, playbackRate);
-      }),
+    setPlaybackRate,
     seekTo: (currentItemKey, positionMs) =>
       enqueueItemCommand(() => player.seekTo(currentItemKey, positionMs)),
     play: () => enqueueItemCommand(startPlayer),

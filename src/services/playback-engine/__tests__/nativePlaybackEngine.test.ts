@@ -111,6 +111,64 @@ describe.each(PHONE_SIMULATORS)('%s engine', (_name, createSimulator) => {
 
     expect(harness.getStatus()).toMatchObject({ itemKey: 'bad', state: 'playing' });
   });
+
+  it('does not load a failed item again when its next item is set', async () => {
+    const harness = createEngineHarness(createSimulator);
+    harness.markUnplayable(createItem('bad').fileUri);
+    await harness.playItems(createItem('a'), createItem('bad'));
+    await harness.advanceToBoundary(100);
+    const { bufferingCount } = harness.getOutput();
+
+    await runCommand(harness.engine.setNextItem('bad', createItem('c')));
+
+    expect(harness.getOutput().bufferingCount).toBe(bufferingCount);
+  });
+
+  it('reports no position from before a seek that has been requested', async () => {
+    const harness = createEngineHarness(createSimulator);
+    await harness.playItems(createItem('a'));
+    const statusIndex = harness.getStatuses().length;
+
+    void harness.engine.setNextItem('a', createItem('b'));
+    await runCommand(harness.engine.seekTo('a', 5000));
+
+    expect(harness.getStatuses()[statusIndex]!.position.positionMs).toBe(5000);
+  });
+
+  it('applies consecutive rate changes without waiting for a reply', async () => {
+    const harness = createEngineHarness(createSimulator);
+    await harness.playItems(createItem('a'));
+
+    void harness.engine.setPlaybackRate('a', 1.1);
+    void harness.engine.setPlaybackRate('a', 1.2);
+    await harness.stallJs(100);
+
+    expect(harness.getOutput().playbackRate).toBe(1.2);
+  });
+
+  it('drops a status that was read before a rate change and arrives after it', async () => {
+    const harness = createEngineHarness(createSimulator);
+    await harness.playItems(createItem('a'));
+    void harness.engine.setPlaybackRate('a', 1.1);
+    await advanceTime(1);
+    const statusIndex = harness.getStatuses().length;
+
+    await runCommand(harness.engine.setPlaybackRate('a', 1.2));
+
+    expect(harness.getStatuses()[statusIndex]!.position.playbackRate).toBe(1.2);
+  });
+
+  it('does not let a waiting rate change overwrite a later one', async () => {
+    const harness = createEngineHarness(createSimulator);
+    await harness.playItems(createItem('a'));
+
+    void harness.engine.seekTo('a', 5000);
+    void harness.engine.setPlaybackRate('a', 1.1);
+    await advanceTime(1);
+    await runCommand(harness.engine.setPlaybackRate('a', 1.2));
+
+    expect(harness.getOutput().playbackRate).toBe(1.2);
+  });
 });
 
 describe('Android engine', () => {
