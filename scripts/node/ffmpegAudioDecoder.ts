@@ -61,11 +61,14 @@ export function createFfmpegAudioDecoder(): AudioDecoder {
   if (error) throw new Error('ffmpeg is not installed or not on PATH', { cause: error });
 
   const decoders = new Map<number, DecoderState>();
+  /** An import opens a file three times, and no file changes while a script runs. */
+  const durationsMs = new Map<string, number>();
   let lastDecoderId = 0;
 
   return {
     openDecoder: async (fileUri, options) => {
-      const durationMs = await measureDurationMs(fileUri);
+      const durationMs = durationsMs.get(fileUri) ?? (await measureDurationMs(fileUri));
+      durationsMs.set(fileUri, durationMs);
       if (durationMs === 0) throw new Error(`${fileUri} has no decodable audio`);
 
       const chunks = streamPcmBytes(fileUri, options);

@@ -1,37 +1,31 @@
-import { searchFolds } from '@/domain/analysis/foldEnvelope';
-import { FRAME_RATE } from '@/domain/analysis/frames';
-import { calculateOnsetEnvelope } from '@/domain/analysis/onsetEnvelope';
+import { fitBeatGrid, type FittedBeatGrid } from '@/domain/analysis/fitBeatGrid';
+import { createTaskRunner } from '@/domain/analysis/task';
+import { isValidOriginalBpm } from '@/domain/tempo/tempo';
 import type { Track } from '@/domain/tracks/track';
 import type { AudioDecoder } from '@/services/audio-decoder/AudioDecoder';
-import { decodeChunks } from './decodeChunks';
+import { decodeBandLevels } from './decodeBandLevels';
 
 type KnownTempo = { bpm: number; bpmSource: Track['bpmSource'] };
-type BeatGrid = { bpm: number; beatGridOffsetMs: number; blockStartsMs: number[] };
 
 /**
- * Resolves to the values that the app stores for the file at the absolute `fileUri`, or null if it
- * has no beat near `bpm`. Rejects if decoding fails or `signal` aborts.
+ * Runs the whole-track pass on the file at the absolute `fileUri`, and resolves to the values that
+ * the app stores. Only a detected `bpm` is refined. Resolves to null for a fallback BPM and for
+ * silence. Rejects if decoding fails or `signal` aborts.
  */
 export async function analyzeBeatGrid(
   audioDecoder: AudioDecoder,
   fileUri: string,
   { bpm, bpmSource }: KnownTempo,
   signal?: AbortSignal,
-): Promise<BeatGrid | null> {
+): Promise<FittedBeatGrid | null> {
   if (bpmSource === 'fallback') return null;
-  const envelope: number[] = [];
-  const request = { fileUri, startMs: 0, maxSampleCount: Infinity, signal };
-  await decodeChunks(audioDecoder, request, (chunk) => {
-    envelope.push(...calculateOnsetEnvelope(chunk));
-  });
-  const fold = searchFolds(envelope, bpm, bpmSource === 'tapped' ? 0.04 * bpm : 0.02);
-  if (fold === null) return null;
 
-  const blockMs = (32 * 60_000) / fold.bpm;
-  const length = Math.ceil(((envelope.length * 1000) / FRAME_RATE - fold.phaseMs) / blockMs);
-  return {
-    bpm: bpmSource === 'detected' ? fold.bpm : bpm,
-    beatGridOffsetMs: Math.round(fold.phaseMs),
-    blockStartsMs: Array.from({ length }, (_, index) => Math.round(fold.phaseMs + index * blockMs)),
-  };
+  const runTask = createTaskRunner(signal);
+  const wholeTrack = { fileUri, startMs: 0, maxDurationMs: Infinity };
+  const bandLevels = await decodeBandLevels(audioDecoder, wholeTrack, runTask);
+  const beatGrid = await runTask(fitBeatGrid(bandLevels, bpm));
+  if (beatGrid === null) return null;
+
+  const isRefined = bpmSource === 'detected' && isValidOriginalBpm(beatGrid.bpm);
+  return isRefined ? beatGrid : { ...beatGrid, bpm };
 }

@@ -1,9 +1,35 @@
-import { searchFolds } from './foldEnvelope';
+import { createFilterBank, type BandLevels } from './bandLevels';
+import { detectAttacks } from './detectAttacks';
+import { estimatePeriod } from './estimatePeriod';
+import { convertPeriodToBpm, FRAME_RATE } from './frames';
+import { calculateMeanLevel } from './loudness';
 import { calculateOnsetEnvelope } from './onsetEnvelope';
+import { pickOnsets } from './pickOnsets';
+import { refinePeriod } from './refinePeriod';
+import { createTaskRunner, type Task } from './task';
 
 export { ANALYSIS_SAMPLE_RATE } from './frames';
 
-/** Resolves to the tempo of mono `samples` at `ANALYSIS_SAMPLE_RATE`, or null without a beat. */
-export function detectBpm(samples: Float32Array): Promise<number | null> {
-  return Promise.resolve(searchFolds(calculateOnsetEnvelope(samples), 120, 40)?.bpm ?? null);
+/** The autocorrelation needs two beats at the slowest tempo. */
+const MIN_FRAME_COUNT = 2 * FRAME_RATE;
+
+/** Returns the unrounded tempo of an excerpt, or null if it has no steady beat. */
+export function* estimateBpm(bandLevels: BandLevels): Task<number | null> {
+  const envelope = yield* calculateOnsetEnvelope(bandLevels);
+  const hasAttacks = yield* detectAttacks(envelope, yield* calculateMeanLevel(bandLevels));
+  if (!hasAttacks || envelope.length < MIN_FRAME_COUNT) return null;
+
+  const coarsePeriod = yield* estimatePeriod(envelope);
+  if (coarsePeriod === null) return null;
+
+  const onsets = yield* pickOnsets(envelope);
+  return convertPeriodToBpm(yield* refinePeriod(onsets, envelope.length, coarsePeriod));
+}
+
+/** Runs `estimateBpm` in time slices on mono `samples` at `ANALYSIS_SAMPLE_RATE`. */
+export async function detectBpm(samples: Float32Array): Promise<number | null> {
+  const runTask = createTaskRunner();
+  const filterBank = createFilterBank(samples.length);
+  await runTask(filterBank.appendSamples(samples));
+  return runTask(estimateBpm(filterBank.getBandLevels()));
 }

@@ -1,0 +1,70 @@
+import { foldOnsets, PHASE_BIN_COUNT } from './foldOnsets';
+import type { Onsets } from './pickOnsets';
+import { calculateMean, calculateQuantile } from './statistics';
+import type { Task } from './task';
+import type { TempoCurve } from './trackTempo';
+import { findBestPath, type TransitionModel } from './viterbi';
+
+type Segment = { startFrame: number; period: number; scores: Float32Array; maxScore: number };
+
+/** Two bars hold a whole rhythmic pattern. The count is even, so the centre is on a beat. */
+const SEGMENT_BEAT_COUNT = 8;
+/** Offbeats count almost as much as beats, so a passage that accents them does not move the grid. */
+const OFFBEAT_WEIGHT = 0.8;
+/** A jump, as at a cut in a mix, needs the full score of four segments. */
+const PHASE_TRANSITIONS: TransitionModel = { maxDrift: 3, driftPenalty: 0.2, jumpPenalty: 4 };
+/** In a passage without drums, soft attacks peak up to 56 ms after a steady beat. */
+const MAX_ATTACK_DELAY_FRAMES = 7;
+
+function* scoreSegments(onsets: Onsets, tempo: TempoCurve, frameCount: number): Task<Segment[]> {
+  const segments = [];
+  let startFrame = 0;
+  while (startFrame < frameCount) {
+    const centreFrame = startFrame + (SEGMENT_BEAT_COUNT / 2) * tempo.getLocalPeriod(startFrame);
+    const period = tempo.getLocalPeriod(centreFrame);
+    const endFrame = startFrame + SEGMENT_BEAT_COUNT * period;
+    const bins = foldOnsets(onsets, { startFrame, endFrame }, period);
+    const scores = bins.map(
+      (value, bin) => value + OFFBEAT_WEIGHT * bins.at(bin - PHASE_BIN_COUNT / 2)!,
+    );
+    segments.push({ startFrame, period, scores, maxScore: Math.max(...scores) });
+    startFrame = endFrame;
+    yield;
+  }
+  return segments;
+}
+
+/** Returns beats at exactly `period` if they are all close to `beatFrames`, or else `beatFrames`. */
+function regularizeBeats(beatFrames: number[], period: number): number[] {
+  const offsets = beatFrames.map((frame, beat) => frame - beat * period);
+  const medianOffset = calculateQuantile(offsets, 0.5);
+  const isSteady = offsets.every(
+    (offset) => Math.abs(offset - medianOffset) <= MAX_ATTACK_DELAY_FRAMES,
+  );
+  return isSteady ? beatFrames.map((_, beat) => medianOffset + beat * period) : beatFrames;
+}
+
+/** Returns the fractional frame of each beat, from just before frame 0 to beyond `frameCount`. */
+export function* trackBeats(onsets: Onsets, tempo: TempoCurve, frameCount: number): Task<number[]> {
+  const segments = yield* scoreSegments(onsets, tempo, frameCount);
+  // Loud segments count equally, and quiet ones in proportion to their onsets.
+  const typicalScore = calculateMean(segments.map(({ maxScore }) => maxScore));
+  const scoreRows = [];
+  for (const { scores, maxScore } of segments) {
+    const scale = 1 / Math.max(maxScore, typicalScore);
+    scoreRows.push(scores.map((score) => score * scale));
+    yield;
+  }
+  const { states } = yield* findBestPath(scoreRows, PHASE_TRANSITIONS);
+
+  const beatFrames: number[] = [];
+  for (const [index, { startFrame, period }] of segments.entries()) {
+    // Where the phase wraps around, a segment gains or loses a beat.
+    for (let beat = -1; beat < SEGMENT_BEAT_COUNT; beat++) {
+      const frame = startFrame + (beat + states[index]! / PHASE_BIN_COUNT) * period;
+      if (frame > (beatFrames.at(-1) ?? -Infinity) + period / 2) beatFrames.push(frame);
+    }
+    yield;
+  }
+  return regularizeBeats(beatFrames, tempo.period);
+}
