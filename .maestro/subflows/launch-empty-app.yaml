@@ -1,0 +1,7 @@
+appId: com.fourcount.app
+---
+- launchApp:
+    clearState: true
+- extendedWaitUntil:
+    visible: No playlists yet
+    timeout: 30000
