@@ -66,6 +66,7 @@ export async function readAndroidProject(
   const resourceDirectory = await AndroidConfig.Paths.getResourceFolderAsync(projectRoot);
   const drawables: DrawableResources = await XML.readXMLAsync({
     path: path.join(resourceDirectory, 'values/drawables.xml'),
+    fallback: '<resources/>',
   });
   return {
     appManifest: await readManifest(appManifestPath),
