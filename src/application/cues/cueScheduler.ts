@@ -13,6 +13,26 @@ import { calculatePlaybackRate } from '@/domain/tempo/tempo';
 import { startClipLoader } from './clipLoader';
 import { getCountdownSource } from './countdownSource';
 
+function updatePositionHistory(
+  history: PositionHistory,
+  { queue, queueIndex, position }: PlaybackSession,
+  previousSession: PlaybackSession,
+  nowMs: number,
+): PositionHistory {
+  const entry = queue[queueIndex];
+  const previousEntry = previousSession.queue[previousSession.queueIndex];
+  if (entry === undefined || entry.id !== previousEntry?.id) return [position];
+
+  const requestedRate = calculatePlaybackRate(entry.tempoPercent);
+  if (position !== previousSession.position) {
+    // A report that overtakes a tempo command still carries the rate that the command replaces.
+    const playbackRate = position.playbackRate === 0 ? 0 : requestedRate;
+    return addPositionReport(history, { ...position, playbackRate });
+  }
+  const hasTempoChanged = entry.tempoPercent !== previousEntry.tempoPercent;
+  return hasTempoChanged ? applyRateChange(history, requestedRate, nowMs) : history;
+}
+
 /**
  * Passes the cue player a new schedule whenever one of its inputs changes. The player holds the
  * whole timer and the next minute of the countdown, so no cue depends on JS running at its time.
@@ -37,25 +57,12 @@ export function startCueScheduler(context: AppContext): void {
     }
   }
 
-  function handlePlaybackChange(session: PlaybackSession, previousSession: PlaybackSession): void {
-    const entry = session.queue[session.queueIndex];
-    const previousEntry = previousSession.queue[previousSession.queueIndex];
-    const isSameEntry = entry !== undefined && entry.id === previousEntry?.id;
-    if (!isSameEntry) {
-      positionHistory = [session.position];
-    } else if (session.position !== previousSession.position) {
-      positionHistory = addPositionReport(positionHistory, session.position);
-    }
-    if (isSameEntry && entry.tempoPercent !== previousEntry.tempoPercent) {
-      const playbackRate = calculatePlaybackRate(entry.tempoPercent);
-      const nowMs = services.clock.getMonotonicMs();
-      positionHistory = applyRateChange(positionHistory, playbackRate, nowMs);
-    }
-    updateSchedule();
-  }
-
   startClipLoader(context);
-  stores.playback.subscribe(handlePlaybackChange);
+  stores.playback.subscribe((session, previousSession) => {
+    const nowMs = services.clock.getMonotonicMs();
+    positionHistory = updatePositionHistory(positionHistory, session, previousSession, nowMs);
+    updateSchedule();
+  });
   stores.timer.subscribe(updateSchedule);
   stores.records.subscribe(updateSchedule);
   stores.purchases.subscribe(updateSchedule);

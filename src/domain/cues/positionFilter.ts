@@ -4,8 +4,6 @@ import { extrapolatePositionMs, type PositionSnapshot } from '@/domain/playback/
 const MAX_REPORT_COUNT = 8;
 /** Two reports with ±15 ms of jitter differ by up to 39 ms of track time at +30%. */
 const DISCONTINUITY_THRESHOLD_MS = 50;
-/** Below one tempo step, and above the rounding of a rate that passed through a 32-bit float. */
-const RATE_TOLERANCE = 0.001;
 
 /** The latest reports of uninterrupted playback at one rate, newest first. */
 export type PositionHistory = readonly [PositionSnapshot, ...PositionSnapshot[]];
@@ -33,12 +31,11 @@ export function addPositionReport(
 
   const errorMs = report.positionMs - extrapolatePositionMs(estimate, report.timestampMs);
   if (Math.abs(errorMs) > DISCONTINUITY_THRESHOLD_MS) return [report];
-  if (estimate.playbackRate === 0) {
-    // Only jitter can put a report before the position from which playback started.
-    return [{ ...report, positionMs: Math.max(report.positionMs, estimate.positionMs) }];
-  }
-  const isSameRate = Math.abs(report.playbackRate - estimate.playbackRate) < RATE_TOLERANCE;
-  return isSameRate ? [report, ...history.slice(0, MAX_REPORT_COUNT - 1)] : [report];
+
+  // Only jitter can put a report before an earlier position, such as the target of a seek.
+  const newestReport = { ...report, positionMs: Math.max(report.positionMs, estimate.positionMs) };
+  if (report.playbackRate !== estimate.playbackRate) return [newestReport];
+  return [newestReport, ...history.slice(0, MAX_REPORT_COUNT - 1)];
 }
 
 /** Predicts the effect of a tempo command, because a JS stall can delay the engine's report of it. */

@@ -41,6 +41,18 @@ describe('startCueScheduler', () => {
     expect(formatPlayedCues(context)).toBe('four@1.6 three@2 two@2.4 one@2.8');
   });
 
+  it('keeps a tempo change when a report with the previous rate follows it', () => {
+    const context = startCountdown();
+    context.playback.setTempoPercent(25);
+
+    context.stores.playback.setState({
+      position: { positionMs: 1, timestampMs: 1, playbackRate: 1 },
+    });
+    context.services.clock.advanceMonotonic(1800);
+
+    expect(formatPlayedCues(context)).toBe('four@1.6');
+  });
+
   it('cancels the count at a seek although JS stalls before the engine reports it', () => {
     const context = startCountdown();
 
