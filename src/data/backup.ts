@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { COLLECTION_NAMES, type Records } from '@/domain/records';
 import { createFailure, createSuccess, type Result } from '@/domain/result';
+import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 import type { BackupFile } from '@/services/backup-file/BackupFile';
 import type { KeyValueStorage } from '@/services/key-value-storage/KeyValueStorage';
 import { BACKUP_REVISION_KEY, createRecordKey, FORMAT_VERSION, TOMBSTONE } from './storageKeys';
@@ -28,14 +29,20 @@ export function readBackup(file: BackupFile): Result<Backup, 'unreadable' | 'new
   }
 }
 
+export function readStoredRevision(storage: KeyValueStorage): number {
+  return Number(storage.getString(BACKUP_REVISION_KEY)) || 0;
+}
+
 /**
  * Throws if a write fails. `storage` receives the new revision before the file does, so a lower revision
  * in `storage` proves that it has lost writes.
  */
 export function writeBackup(file: BackupFile, storage: KeyValueStorage, records: Records): void {
-  const revision = (Number(storage.getString(BACKUP_REVISION_KEY)) || 0) + 1;
+  const revision = readStoredRevision(storage) + 1;
   const { settings, entitlementCache } = records;
-  const recordsByKey: Backup['records'] = { settings, entitlementCache };
+  const recordsByKey: Backup['records'] = { entitlementCache };
+  // The defaults are not stored, so a copy of them would be taken for a lost record.
+  if (settings !== DEFAULT_SETTINGS) recordsByKey.settings = settings;
   for (const name of COLLECTION_NAMES) {
     for (const [id, record] of records[name]) recordsByKey[createRecordKey(name, id)] = record;
   }

@@ -2,7 +2,7 @@ import type { Records } from '@/domain/records';
 import { createFailure, createSuccess, type Result } from '@/domain/result';
 import type { Services } from '@/services/Services';
 import { attemptWrite } from './attemptWrite';
-import { EMPTY_BACKUP, readBackup } from './backup';
+import { EMPTY_BACKUP, readBackup, readStoredRevision } from './backup';
 import { readRecords, type RecordRepair } from './readRecords';
 import {
   BACKUP_REVISION_KEY,
@@ -35,7 +35,10 @@ function writeRepairs(
     }
     storage.setString(key, restoredJson ?? TOMBSTONE);
   }
-  storage.setString(BACKUP_REVISION_KEY, String(backupRevision));
+  storage.setString(
+    BACKUP_REVISION_KEY,
+    String(Math.max(backupRevision, readStoredRevision(storage))),
+  );
   storage.setString(FORMAT_VERSION_KEY, String(FORMAT_VERSION));
 }
 

@@ -1,0 +1,103 @@
+import { CLASS_RECORDS } from '@/application/__tests__/classRecords';
+import { createTestContext } from '@/application/__tests__/createTestContext';
+import { copyStorage, injectWriteFault } from '@/application/__tests__/storageFaults';
+import { movePlaylistEntry } from '@/application/library/playlistEntries';
+import { duplicatePlaylist } from '@/application/library/playlists';
+import { applyTargetBpm } from '@/application/library/tempo';
+import { deleteTrack } from '@/application/library/tracks';
+import { listJournalEntryIds } from '@/application/storage/fileJournal';
+import { recoverFiles } from '@/application/storage/recoverFiles';
+import { deleteRecord } from '@/application/storage/saveRecords';
+import { startBackups } from '@/application/storage/startBackups';
+
+const TRACKS = CLASS_RECORDS.tracks.map((track) => ({
+  ...track,
+  artworkUri: `artwork/${track.id}.jpg`,
+}));
+const STOPPED_CLOCK = { getEpochMs: () => 0, getMonotonicMs: () => 0 };
+const OPERATIONS = {
+  'deleting a track': (context) => deleteTrack(context, 'a'),
+  'deleting a playlist': (context) => deleteRecord(context, 'playlists', 'step'),
+  'duplicating a playlist': (context) => duplicatePlaylist(context, 'step'),
+  'reordering a playlist': (context) => movePlaylistEntry(context, 'step', 'c1', 'a1'),
+  'applying a target BPM': (context) => applyTargetBpm(context, 'step', ['a1', 'b1'], 140),
+};
+
+async function readLibraryAfterRestart(services) {
+  const context = createTestContext({ services });
+  await recoverFiles(context);
+  return {
+    records: context.stores.records.getState(),
+    paths: [...services.fileStorage.files.keys()],
+    journalEntryIds: listJournalEntryIds(context),
+  };
+}
+
+/** Runs the operation and then a backup, with `fault` at the write `faultIndex`. */
+async function runWithFault(runOperation, fault, faultIndex) {
+  const context = createTestContext({
+    ...CLASS_RECORDS,
+    tracks: TRACKS,
+    services: { clock: STOPPED_CLOCK },
+  });
+  const { services } = context;
+  for (const path of TRACKS.flatMap(({ fileUri, artworkUri }) => [fileUri, artworkUri])) {
+    services.fileStorage.files.set(path, Uint8Array.of(1));
+  }
+  startBackups(context);
+  services.appLifecycle.emit('background');
+
+  const injection = injectWriteFault(services, fault, faultIndex);
+  const result = await runOperation(context);
+  const visibleRecords = context.stores.records.getState();
+  services.appLifecycle.emit('background');
+
+  const library = await readLibraryAfterRestart(injection.storageAtKill ?? copyStorage(services));
+  return { result, visibleRecords, library, writeCount: injection.writeCount };
+}
+
+describe.each(Object.entries(OPERATIONS))('a fault at each write of %s', (_, runOperation) => {
+  let committed, rolledBack, writeCount;
+
+  function runAtEachWrite(fault) {
+    return Promise.all(
+      Array.from({ length: writeCount }, (_, index) => runWithFault(runOperation, fault, index)),
+    );
+  }
+
+  beforeAll(async () => {
+    ({ library: committed, writeCount } = await runWithFault(runOperation, null, -1));
+    ({ library: rolledBack } = await runWithFault(() => undefined, null, -1));
+  });
+
+  it('leaves the library before or after the change, following a kill', async () => {
+    expect(committed).not.toEqual(rolledBack);
+    for (const { library } of await runAtEachWrite('kill'))
+      expect([rolledBack, committed]).toContainEqual(library);
+  });
+
+  it.each(['failure', 'fullDisk'])(
+    'leaves the library that its result reports, following %s',
+    async (fault) => {
+      for (const { result, library } of await runAtEachWrite(fault))
+        expect(library).toEqual(result.ok ? committed : rolledBack);
+    },
+  );
+
+  it('shows no change that was not saved', async () => {
+    const { result, visibleRecords } = await runWithFault(runOperation, 'fullDisk', 0);
+
+    expect(result).toEqual({ ok: false, error: 'writeFailed' });
+    expect(visibleRecords).toEqual(rolledBack.records);
+  });
+});
+
+describe('deleteTrack', () => {
+  it('removes the files and every playlist entry of the track', async () => {
+    const { library } = await runWithFault(OPERATIONS['deleting a track'], null, -1);
+
+    const entries = [...library.records.playlists.values()].flatMap((playlist) => playlist.entries);
+    expect(entries.map(({ id }) => id)).toEqual(['b1', 'c1']);
+    expect(library.paths).toEqual(['audio/b.mp3', 'artwork/b.jpg', 'audio/c.mp3', 'artwork/c.jpg']);
+  });
+});
