@@ -5,6 +5,7 @@ import { createFailure, SUCCESS, type Result } from '@/domain/result';
 import type { RemoteCommand } from '@/services/playback-engine/PlaybackEngine';
 import { createQueuePlayer } from './createQueuePlayer';
 import { handleEngineStatus, handleItemFailure } from './engineEvents';
+import { retryFailedTracks } from './retryFailedTracks';
 import {
   getAdjacentEntry,
   getCurrentEntry,
@@ -82,6 +83,7 @@ export function createPlaybackController(context: AppContext): PlaybackControlle
       positionMs: entry === requestedEntry ? options.positionMs : 0,
       shouldPlay: options.shouldPlay,
     });
+    void retryFailedTracks(context);
     return SUCCESS;
   }
 
@@ -101,8 +103,7 @@ export function createPlaybackController(context: AppContext): PlaybackControlle
     },
     play: player.play,
     pause: player.pause,
-    togglePlayPause: () =>
-      playback.getState().state === 'playing' ? player.pause() : player.play(),
+    togglePlayPause: player.togglePlayPause,
     stop: player.stop,
     seekTo,
     seekBy: (offsetMs) => seekTo(getPositionMs(context) + offsetMs),
@@ -125,7 +126,8 @@ export function createPlaybackController(context: AppContext): PlaybackControlle
       case 'interruption':
         return player.pause();
       case 'remoteCommand':
-        return executeRemoteCommand(controller, event.command);
+        // A car or a speaker can send Play when it connects, which must not restart a finished class.
+        if (playback.getState().state !== 'ended') executeRemoteCommand(controller, event.command);
     }
   });
   records.subscribe((current, previous) => {

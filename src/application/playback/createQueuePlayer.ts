@@ -6,6 +6,7 @@ import { reconcileQueue } from '@/domain/playback/queue';
 import { i18n } from '@/i18n/i18n';
 import { createEngineDriver, type EngineDriver } from './createEngineDriver';
 import { reportSkippedEntries } from './reportSkippedEntries';
+import { retryFailedTracks } from './retryFailedTracks';
 import {
   getAdjacentEntry,
   getCurrentEntry,
@@ -35,6 +36,7 @@ export type QueuePlayer = {
   seekTo: (positionMs: number) => void;
   play: () => void;
   pause: () => void;
+  togglePlayPause: () => void;
   stop: () => void;
 };
 
@@ -144,6 +146,7 @@ export function createQueuePlayer(context: AppContext): QueuePlayer {
     const { state, queue } = playback.getState();
     if (state === 'ended') {
       loadEntry(queue[0]!.id, { shouldPlay: true });
+      void retryFailedTracks(context);
     } else if (driver.hasCurrentItem()) {
       isPlayRequested = true;
       driver.play();
@@ -169,6 +172,7 @@ export function createQueuePlayer(context: AppContext): QueuePlayer {
     seekTo,
     play,
     pause,
+    togglePlayPause: () => (isPlayRequested ? pause() : play()),
     stop,
   };
 }
