@@ -1,5 +1,6 @@
 import type { Services } from '@/services/Services';
 import { createStores } from '@/stores/createStores';
+import { startBeatGridAnalysis } from './analysis/startBeatGridAnalysis';
 import type { AppContext } from './AppContext';
 import { startCueScheduler } from './cues/cueScheduler';
 import { createImportQueue, type ImportQueue } from './import/createImportQueue';
@@ -41,5 +42,6 @@ export function createApplication(services: Services): Application {
   startPlayHistory(context);
   startCheckpoints(context);
   startBackups(context);
+  void filesRecovered.then(() => startBeatGridAnalysis(context));
   return application;
 }
