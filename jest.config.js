@@ -28,6 +28,8 @@ const sharedConfig = {
     '^@(bench|dev|modules|scripts)/(.*)$': '<rootDir>/$1/$2',
     '^music-metadata$': '<rootDir>/node_modules/music-metadata/lib/core.js',
     '^lucide-react-native/(icons/.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/$1.js',
+    // Metro reads these packages' sources, whose worklets the Babel plugin must transform.
+    '^(react-native-draggable-flatlist|@gorhom/[a-z-]+)$': '<rootDir>/node_modules/$1/src',
     '^file-type$': '<rootDir>/node_modules/file-type/core.js',
   },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],

@@ -1,5 +1,6 @@
 import { useFonts } from 'expo-font';
-import type { ReactElement } from 'react';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect, type ReactElement } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -26,6 +27,9 @@ function AppContent(): ReactElement | null {
 
 export function App({ application, adSlot }: AppProps): ReactElement {
   const palette = useSystemPalette();
+  // The native root view shows behind screen transitions and the keyboard.
+  useEffect(() => void setBackgroundColorAsync(palette.background), [palette]);
+
   return (
     <GestureHandlerRootView style={[layout.fill, { backgroundColor: palette.background }]}>
       <SafeAreaProvider>

@@ -3,7 +3,7 @@ import { playImpactHaptic } from './haptics';
 
 type TouchDownProps = Pick<
   PressableProps,
-  'onPressIn' | 'accessibilityActions' | 'onAccessibilityAction'
+  'onStartShouldSetResponderCapture' | 'accessibilityActions' | 'onAccessibilityAction'
 >;
 
 /**
@@ -16,7 +16,11 @@ export function createTouchDownProps(onTap: (timestampMs: number) => void): Touc
     playImpactHaptic();
   }
   return {
-    onPressIn: handleTap,
+    // Returning false leaves the touch to the button, which shows its pressed state.
+    onStartShouldSetResponderCapture: (event) => {
+      handleTap(event);
+      return false;
+    },
     accessibilityActions: [{ name: 'activate' }],
     onAccessibilityAction: handleTap,
   };

@@ -32,12 +32,14 @@ export function LibraryHeader({ onNewPlaylist }: LibraryHeaderProps): ReactEleme
         >
           {t('library.title')}
         </AppText>
-        <AppText variant="caption">
-          {joinDetails(
-            t('common.playlistCount', { count: playlistCount }),
-            t('common.trackCount', { count: trackCount }),
-          )}
-        </AppText>
+        {playlistCount + trackCount > 0 && (
+          <AppText variant="caption">
+            {joinDetails(
+              t('common.playlistCount', { count: playlistCount }),
+              t('common.trackCount', { count: trackCount }),
+            )}
+          </AppText>
+        )}
       </View>
       <IconButton
         icon="shoppingBag"

@@ -66,6 +66,7 @@ export function PlayerToggles(): ReactElement {
       <Chip
         icon="sun"
         label={t('player.toggles.keepScreenOn')}
+        accessibilityHint={t('settings.keepScreenOn')}
         isChecked={keepScreenOn.isEnabled}
         onPress={keepScreenOn.toggleEnabled}
         style={styles.chip}
