@@ -1,3 +1,4 @@
+import { yieldToEventLoop } from '@/domain/analysis/task';
 import type {
   FileStorage,
   RandomAccessReader,
@@ -27,7 +28,7 @@ export async function readFile<Value>(
 
   async function readBytes(offset: number, byteCount: number): Promise<Uint8Array> {
     if (clock.getMonotonicMs() >= sliceEndMs) {
-      await new Promise<void>((resolve) => setTimeout(resolve, 0));
+      await yieldToEventLoop();
       sliceEndMs = clock.getMonotonicMs() + TIME_SLICE_MS;
     }
     if (signal.aborted) throw new Error(`Reading ${path} was aborted`);

@@ -5,7 +5,6 @@ import { createTestContext } from '@/application/__tests__/createTestContext';
 import { createImportQueue } from '@/application/import/createImportQueue';
 import { recoverFiles } from '@/application/storage/recoverFiles';
 import { createId3Frame, createId3Tag, joinBytes } from '@/domain/import/__tests__/byteFactories';
-import { createEmitter } from '@/services/emitter';
 
 /** Short and silent, so that the analysis of each file takes almost no time. */
 export const DECODED_AUDIO = { bpm: null, durationMs: 100, leadingSilenceMs: 100 };
@@ -32,7 +31,6 @@ export function createImportFixture({ services = {}, ...options } = {}) {
     ...options,
     services: {
       audioDecoder: createFakeAudioDecoder(() => DECODED_AUDIO),
-      incomingFiles: createEmitter(),
       ...services,
     },
   });
