@@ -78,7 +78,8 @@ function createSequencer(options: RhythmOptions, sampleRate: number): (step: num
     const { gain, hasBass, hasClap } = getCyclicItem(ARRANGEMENT, step / STEPS_PER_BLOCK);
     const blockStep = (step + STEPS_PER_BLOCK) % STEPS_PER_BLOCK;
     const isOffbeat = blockStep % STEPS_PER_BEAT === 2;
-    const isBassStep = options.isSyncopated ? blockStep % 3 === 0 : hasBass && isOffbeat;
+    const isDottedStep = (blockStep % (2 * STEPS_PER_BAR)) % 3 === 0;
+    const isBassStep = options.isSyncopated ? isDottedStep : hasBass && isOffbeat;
     const voices = [];
     if (blockStep % STEPS_PER_BEAT === 0) voices.push(kick);
     if (hasClap && blockStep % (2 * STEPS_PER_BEAT) === STEPS_PER_BEAT) voices.push(clap);

@@ -14,6 +14,7 @@ type Band = {
   levels: Float32Array;
   gain: number;
   previousSample: number;
+  previousSlope: number;
   previousEnergy: number;
   secondPreviousEnergy: number;
 };
@@ -36,6 +37,7 @@ function splitOctave(
   energies: Float32Array,
 ): void {
   let previous = band.previousSample;
+  let previousSlope = band.previousSlope;
   let inputIndex = 0;
   let outputIndex = 0;
   for (let frame = 0; frame < energies.length; frame++) {
@@ -44,14 +46,20 @@ function splitOctave(
     while (outputIndex < endIndex) {
       const centre = signal[inputIndex++]!;
       const next = signal[inputIndex++]!;
-      const highPass = (centre + centre - previous - next) * 0.25;
-      signal[outputIndex++] = centre - highPass;
-      energy += highPass * highPass;
+      const slope = centre - previous;
+      const nextSlope = next - centre;
+      const previousCurvature = slope - previousSlope;
+      const curvature = nextSlope - slope;
+      signal[outputIndex++] = centre + curvature * 0.25;
+      energy += previousCurvature * previousCurvature + curvature * curvature;
       previous = next;
+      previousSlope = nextSlope;
     }
-    energies[frame] = energy / outputsPerFrame;
+    // The upper half-band is a quarter of the curvature, with two samples for each output.
+    energies[frame] = energy / 4 ** 2 / (2 * outputsPerFrame);
   }
   band.previousSample = previous;
+  band.previousSlope = previousSlope;
 }
 
 /** The signal that remains after the last split has two samples in each frame. */
@@ -82,6 +90,7 @@ export function createFilterBank(maxSampleCount: number): FilterBank {
     levels: new Float32Array(Math.ceil(maxSampleCount / SAMPLES_PER_FRAME)),
     gain: GAIN_PER_OCTAVE ** -bandIndex,
     previousSample: 0,
+    previousSlope: 0,
     previousEnergy: 0,
     secondPreviousEnergy: 0,
   }));

@@ -28,7 +28,7 @@ const TEMPO_PRIOR_PENALTY = 0.14;
 const SLOW_BPM = 70;
 const STRONG_PEAK_RATIO = 0.5;
 /** Only identical pulses correlate this well. Below 1 minus this value, a peak is absent. */
-const UNIFORM_PULSE_PEAK = 0.8;
+const UNIFORM_PULSE_PEAK = 0.85;
 
 /**
  * The lowest comb score of a beat in 1 s of audio. It falls with the square root of the duration,
@@ -38,6 +38,11 @@ const MIN_COMB_SCORE = 1;
 
 function getCandidatePeriod(candidateIndex: number): number {
   return convertBpmToPeriod(MIN_BPM * CANDIDATE_RATIO ** candidateIndex);
+}
+
+/** Allows one candidate step beyond each end of the range. */
+export function isDetectablePeriod(period: number): boolean {
+  return period <= getCandidatePeriod(-1) && period >= getCandidatePeriod(CANDIDATE_COUNT);
 }
 
 function scorePeriod(autocovariance: Float32Array, period: number): number {
@@ -58,7 +63,7 @@ function isHalfTempo(autocovariance: Float32Array, period: number): boolean {
   }
   // Identical pulses with nothing between them, as from a metronome, are beats.
   return (
-    period / 2 >= getCandidatePeriod(CANDIDATE_COUNT) &&
+    isDetectablePeriod(period / 2) &&
     eighthNotePeak >= UNIFORM_PULSE_PEAK &&
     getAutocorrelation(autocovariance, period / 4) < 1 - UNIFORM_PULSE_PEAK
   );

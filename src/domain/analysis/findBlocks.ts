@@ -9,10 +9,10 @@ const BEATS_PER_BAR = 4;
 const BAR_WEIGHTS = [1, 1 / 8, 1 / 4, 1 / 8, 1 / 2, 1 / 8, 1 / 4, 1 / 8];
 /** About one block in ten starts a new section. Such a change has the score 1, and none has more. */
 const SECTION_CHANGE_QUANTILE = 0.9;
-/** The smallest novelty of a section change, as a part of the mean level. */
+/** The smallest novelty of a section change, as a part of the RMS level. */
 const MIN_SECTION_CHANGE = 0.1;
-/** Identical bars give a novelty up to this part of the mean level, as frames do not fit beats. */
-const NOVELTY_NOISE = 0.02;
+/** Identical bars give a novelty up to this part of the RMS level, as frames do not fit beats. */
+const NOVELTY_NOISE = 0.03;
 /** Most music starts with a block, but one section change elsewhere outweighs that. */
 const FIRST_BEAT_SCORE = 0.85;
 /** The phrase shifts, as between the songs of a mix, only if over two section changes agree. */
@@ -45,17 +45,17 @@ function listStartBeats(offsets: number[]): number[] {
  * Returns the first beat of each 32-beat block, so that blocks start at the strongest changes in
  * the non-empty `novelty`. Without any change, they start at the first beat.
  */
-export function* findBlocks(novelty: Float32Array, meanLevel: number): Task<number[]> {
+export function* findBlocks(novelty: Float32Array, rmsLevel: number): Task<number[]> {
   const blockMaxima: number[] = [];
   yield* runInBatches(novelty.length, BEATS_PER_BLOCK, (startBeat, endBeat) => {
     blockMaxima.push(Math.max(...novelty.subarray(startBeat, endBeat)));
   });
   const sectionChange = Math.max(
     calculateQuantile(blockMaxima, SECTION_CHANGE_QUANTILE),
-    MIN_SECTION_CHANGE * meanLevel,
+    MIN_SECTION_CHANGE * rmsLevel,
   );
 
-  const noise = NOVELTY_NOISE * meanLevel;
+  const noise = NOVELTY_NOISE * rmsLevel;
   const changeScores = new Float32Array(novelty.length);
   yield* runForEachIndex(novelty.length, 2048, (beat) => {
     changeScores[beat] = clamp((novelty[beat]! - noise) / (sectionChange - noise), 0, 1);

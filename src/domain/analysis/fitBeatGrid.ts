@@ -3,7 +3,7 @@ import type { BandLevels } from './bandLevels';
 import { correctOffbeats } from './correctOffbeats';
 import { findBlocks } from './findBlocks';
 import { convertBpmToPeriod, convertPeriodToBpm, FRAME_RATE } from './frames';
-import { calculateMeanLevel, findAudibleRange, type AudibleRange } from './loudness';
+import { calculateRmsLevel, findAudibleRange, type AudibleRange } from './loudness';
 import { calculateOnsetEnvelope } from './onsetEnvelope';
 import { calculatePhraseNovelty } from './phraseNovelty';
 import { pickOnsets } from './pickOnsets';
@@ -44,10 +44,10 @@ function spaceBlocksEvenly(
  * beat, the blocks follow `bpm` exactly from the first sound. Returns null for silence.
  */
 export function* fitBeatGrid(bandLevels: BandLevels, bpm: number): Task<FittedBeatGrid | null> {
-  const meanLevel = yield* calculateMeanLevel(bandLevels);
-  if (meanLevel === 0) return null;
+  const rmsLevel = yield* calculateRmsLevel(bandLevels);
+  if (rmsLevel === 0) return null;
 
-  const range = yield* findAudibleRange(bandLevels, meanLevel);
+  const range = yield* findAudibleRange(bandLevels, rmsLevel);
   const period = convertBpmToPeriod(bpm);
   const envelope = yield* calculateOnsetEnvelope(bandLevels);
   const onsets = yield* pickOnsets(envelope);
@@ -62,7 +62,7 @@ export function* fitBeatGrid(bandLevels: BandLevels, bpm: number): Task<FittedBe
       frame >= range.firstAudibleFrame - MAX_FADE_IN_FRAMES && frame <= range.lastAudibleFrame,
   );
   const novelty = yield* calculatePhraseNovelty(bandLevels, beatFrames);
-  const startBeats = yield* findBlocks(novelty, meanLevel);
+  const startBeats = yield* findBlocks(novelty, rmsLevel);
   const blockStartFrames = startBeats.map((beat) => beatFrames[beat]!);
   return createBeatGrid(convertPeriodToBpm(tempo.period), blockStartFrames);
 }

@@ -9,26 +9,30 @@ export type AudibleRange = {
   lastAudibleFrame: number;
 };
 
-/** 40 dB below the mean, because a level is the fourth root of an energy. */
+/** 40 dB below the RMS level, because a level is the fourth root of an energy. */
 const SILENCE_LEVEL_RATIO = 0.1;
 /** The first attack reaches half of the mean level of the first 2 s of sound. */
 const ATTACK_LEVEL_RATIO = 0.5;
 const OPENING_FRAMES = 2 * FRAME_RATE;
 
-/** Returns the sum of the bands' mean levels. */
-export function* calculateMeanLevel(bandLevels: BandLevels): Task<number> {
-  let meanLevel = 0;
+/** Returns the sum of the bands' RMS levels, the reference for each threshold on a level. */
+export function* calculateRmsLevel(bandLevels: BandLevels): Task<number> {
+  let rmsLevel = 0;
   for (const levels of bandLevels) {
+    let meanSquare = 0;
     yield* runInBatches(levels.length, 16_384, (startFrame, endFrame) => {
-      meanLevel +=
-        (calculateMean(levels, startFrame, endFrame) * (endFrame - startFrame)) / levels.length;
+      const sum = levels
+        .subarray(startFrame, endFrame)
+        .reduce((total, level) => total + level * level, 0);
+      meanSquare += sum / levels.length;
     });
+    rmsLevel += Math.sqrt(meanSquare);
   }
-  return meanLevel;
+  return rmsLevel;
 }
 
-/** Returns where the sound starts and ends. `meanLevel` must be positive. */
-export function* findAudibleRange(bandLevels: BandLevels, meanLevel: number): Task<AudibleRange> {
+/** Returns where the sound starts and ends. `rmsLevel` must be positive. */
+export function* findAudibleRange(bandLevels: BandLevels, rmsLevel: number): Task<AudibleRange> {
   const totalLevels = new Float32Array(bandLevels[0]!.length);
   let firstAudibleFrame = Infinity;
   let lastAudibleFrame = 0;
@@ -36,7 +40,7 @@ export function* findAudibleRange(bandLevels: BandLevels, meanLevel: number): Ta
     let totalLevel = 0;
     for (let band = 0; band < bandLevels.length; band++) totalLevel += bandLevels[band]![frame]!;
     totalLevels[frame] = totalLevel;
-    if (totalLevel <= SILENCE_LEVEL_RATIO * meanLevel) return;
+    if (totalLevel <= SILENCE_LEVEL_RATIO * rmsLevel) return;
     if (frame < firstAudibleFrame) firstAudibleFrame = frame;
     lastAudibleFrame = frame;
   });

@@ -17,11 +17,13 @@ export function* measureStepLevels(
 ): Task<Float32Array> {
   const stepCount = Math.max(0, beatFrames.length - 1) * STEPS_PER_BEAT;
   const stepLevels = new Float32Array(stepCount * BAND_COUNT);
-  const getStartFrame = (step: number): number =>
-    Math.round(interpolateValue(beatFrames, step / STEPS_PER_BEAT)) - STEP_LEAD_FRAMES;
 
   yield* runForEachIndex(stepCount, 64, (step) => {
-    const [startFrame, endFrame] = [getStartFrame(step), getStartFrame(step + 1)];
+    const frame = interpolateValue(beatFrames, step / STEPS_PER_BEAT);
+    const nextFrame = interpolateValue(beatFrames, (step + 1) / STEPS_PER_BEAT);
+    const startFrame = Math.round(frame) - STEP_LEAD_FRAMES;
+    // Rounding the length, not the end, gives equal notes equal levels.
+    const endFrame = startFrame + Math.floor(nextFrame - frame);
     bandLevels.forEach((levels, band) => {
       stepLevels[step * BAND_COUNT + band] = calculateMean(levels, startFrame, endFrame);
     });

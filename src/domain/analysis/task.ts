@@ -32,9 +32,10 @@ export function createTaskRunner(signal?: AbortSignal): TaskRunner {
       if (performance.now() - sliceStartMs >= SLICE_MS) {
         await yieldToEventLoop();
         sliceStartMs = performance.now();
+      } else {
+        const step = task.next();
+        if (step.done) return step.value;
       }
-      const step = task.next();
-      if (step.done) return step.value;
     }
     throw new Error('The analysis was aborted');
   };

@@ -1,11 +1,12 @@
 import { foldOnsets, PHASE_BIN_COUNT } from './foldOnsets';
 import type { Onsets } from './pickOnsets';
-import { calculateMean, calculateQuantile } from './statistics';
+import { calculateQuantile } from './statistics';
 import type { Task } from './task';
 import type { TempoCurve } from './trackTempo';
 import { findBestPath, type TransitionModel } from './viterbi';
+import { weightRows, type ScoreRow } from './weightRows';
 
-type Segment = { startFrame: number; period: number; scores: Float32Array; maxScore: number };
+type Segment = ScoreRow & { startFrame: number; period: number };
 
 /** Two bars hold a whole rhythmic pattern. The count is even, so the centre is on a beat. */
 const SEGMENT_BEAT_COUNT = 8;
@@ -24,10 +25,12 @@ function* scoreSegments(onsets: Onsets, tempo: TempoCurve, frameCount: number): 
     const period = tempo.getLocalPeriod(centreFrame);
     const endFrame = startFrame + SEGMENT_BEAT_COUNT * period;
     const bins = foldOnsets(onsets, { startFrame, endFrame }, period);
-    const scores = bins.map(
+    const strengths = bins.map(
       (value, bin) => value + OFFBEAT_WEIGHT * bins.at(bin - PHASE_BIN_COUNT / 2)!,
     );
-    segments.push({ startFrame, period, scores, maxScore: Math.max(...scores) });
+    const onsetStrength = Math.max(...strengths, Number.MIN_VALUE);
+    const scores = strengths.map((strength) => strength / onsetStrength);
+    segments.push({ startFrame, period, scores, onsetStrength });
     startFrame = endFrame;
     yield;
   }
@@ -47,15 +50,7 @@ function regularizeBeats(beatFrames: number[], period: number): number[] {
 /** Returns the fractional frame of each beat, from just before frame 0 to beyond `frameCount`. */
 export function* trackBeats(onsets: Onsets, tempo: TempoCurve, frameCount: number): Task<number[]> {
   const segments = yield* scoreSegments(onsets, tempo, frameCount);
-  // Loud segments count equally, and quiet ones in proportion to their onsets.
-  const typicalScore = calculateMean(segments.map(({ maxScore }) => maxScore));
-  const scoreRows = [];
-  for (const { scores, maxScore } of segments) {
-    const scale = 1 / Math.max(maxScore, typicalScore);
-    scoreRows.push(scores.map((score) => score * scale));
-    yield;
-  }
-  const { states } = yield* findBestPath(scoreRows, PHASE_TRANSITIONS);
+  const { states } = yield* findBestPath(yield* weightRows(segments), PHASE_TRANSITIONS);
 
   const beatFrames: number[] = [];
   for (const [index, { startFrame, period }] of segments.entries()) {

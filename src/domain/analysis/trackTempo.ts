@@ -5,6 +5,7 @@ import { PERIOD_TOLERANCE, refinePeriod } from './refinePeriod';
 import { calculateQuantile, interpolateValue } from './statistics';
 import type { Task } from './task';
 import { findBestPath, type TransitionModel } from './viterbi';
+import { weightRows, type ScoreRow } from './weightRows';
 
 export type TempoCurve = {
   /** The refined median of the local periods. */
@@ -34,21 +35,18 @@ function isNear(period: number, referencePeriod: number, tolerance: number): boo
 
 /** Returns the comb score of each candidate in the window around each multiple of the hop. */
 function* calculateTempogram(envelope: Float32Array, periods: number[]): Task<Float32Array[]> {
-  const scoreRows = [];
+  const rows: ScoreRow[] = [];
   for (let centreFrame = 0; centreFrame < envelope.length; centreFrame += HOP_FRAMES) {
-    const window = envelope.subarray(
-      Math.max(0, centreFrame - HOP_FRAMES),
-      centreFrame + HOP_FRAMES,
-    );
+    const startFrame = Math.max(0, centreFrame - HOP_FRAMES);
+    const window = envelope.subarray(startFrame, centreFrame + HOP_FRAMES);
     const autocovariance = yield* calculateAutocovariance(window, HOP_FRAMES);
-    scoreRows.push(
-      Float32Array.from(periods, (period) =>
-        calculateCombScore(autocovariance, period, COMB_BEAT_COUNTS),
-      ),
+    const scores = Float32Array.from(periods, (period) =>
+      calculateCombScore(autocovariance, period, COMB_BEAT_COUNTS),
     );
+    rows.push({ scores, onsetStrength: Math.sqrt(autocovariance[0]!) });
     yield;
   }
-  return scoreRows;
+  return yield* weightRows(rows);
 }
 
 /** Returns the tempo through the track, or null if no part has a beat near `expectedPeriod`. */
