@@ -30,6 +30,9 @@ const sharedConfig = {
     '^lucide-react-native/(icons/.*)$': '<rootDir>/node_modules/lucide-react-native/dist/cjs/$1.js',
     // Metro reads these packages' sources, whose worklets the Babel plugin must transform.
     '^(react-native-draggable-flatlist|@gorhom/[a-z-]+)$': '<rootDir>/node_modules/$1/src',
+    '^react-native-gesture-handler$': '<rootDir>/node_modules/react-native-gesture-handler/src',
+    '^(react-native-gesture-handler)/(ReanimatedSwipeable)$':
+      '<rootDir>/node_modules/$1/src/components/$2',
     '^file-type$': '<rootDir>/node_modules/file-type/core.js',
   },
   transformIgnorePatterns: [`/node_modules/(?!${ES_MODULE_PACKAGES.join('|')})`],
