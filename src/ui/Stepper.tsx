@@ -4,7 +4,7 @@ import { playSelectionHaptic } from './haptics';
 import { IconButton } from './IconButton';
 import { layout } from './layout';
 
-type StepperProps = {
+export type StepperProps = {
   decrementLabel: string;
   incrementLabel: string;
   canDecrement: boolean;

@@ -8,7 +8,7 @@ type CheckboxCardProps = { isChecked: boolean; onPress: () => void; children: Re
 
 export function CheckboxCard({ isChecked, onPress, children }: CheckboxCardProps): ReactElement {
   return (
-    <Card radius="row" style={rowStyles.card}>
+    <Card radius="row" testID="checkbox-card" style={rowStyles.card}>
       <ScalePressable
         role="checkbox"
         aria-checked={isChecked}

@@ -14,8 +14,8 @@ import { IconButton } from '@/ui/IconButton';
 import { layout } from '@/ui/layout';
 import { ScalePressable } from '@/ui/ScalePressable';
 import { Slider } from '@/ui/Slider';
-import { Stepper } from '@/ui/Stepper';
 import { MIN_TOUCH_SIZE } from '@/ui/theme/tokens';
+import { TempoStepper } from './TempoStepper';
 
 type TempoControlsProps = {
   track: Track;
@@ -47,10 +47,7 @@ export function TempoControls({
 
   return (
     <View style={styles.controls}>
-      <Stepper
-        buttonSize={60}
-        decrementLabel={t('tempo.slower')}
-        incrementLabel={t('tempo.faster')}
+      <TempoStepper
         canDecrement={!isLocked && tempoPercent > MIN_TEMPO_PERCENT}
         canIncrement={!isLocked && tempoPercent < MAX_TEMPO_PERCENT}
         onStep={(direction) => onChange(tempoPercent + direction)}
@@ -67,7 +64,7 @@ export function TempoControls({
         ) : (
           bpmFigure
         )}
-      </Stepper>
+      </TempoStepper>
       <View style={[layout.compactRow, layout.center]}>
         {track.bpmSource === 'fallback' && (
           <ScalePressable hitSlop={12} onPress={onEditBpm}>

@@ -1,6 +1,6 @@
 import type { ProductId, SkinId } from './products';
 
-export const MAX_FREE_PLAYLIST_COUNT = 5;
+const MAX_FREE_PLAYLIST_COUNT = 5;
 
 export function isFreeTier(activeProductIds: ReadonlySet<ProductId>): boolean {
   return !activeProductIds.has('ad_free');

@@ -1,7 +1,7 @@
 import { createFailure, createSuccess, SUCCESS, type Result } from '@/domain/result';
 import { countCharacters, normalizeName } from '@/domain/text/normalizeText';
 
-export const MAX_MARKER_COUNT = 20;
+const MAX_MARKER_COUNT = 20;
 export const MAX_MARKER_LABEL_LENGTH = 20;
 const MIN_MARKER_SPACING_MS = 1000;
 

@@ -1,4 +1,4 @@
-export const MIN_TAP_COUNT = 4;
+const MIN_TAP_COUNT = 4;
 const MAX_TAP_COUNT = 8;
 const MAX_TAP_INTERVAL_MS = 2000;
 

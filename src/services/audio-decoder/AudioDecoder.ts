@@ -5,7 +5,7 @@ export type DecoderOptions = {
   startMs: number;
 };
 
-export type OpenedDecoder = {
+type OpenedDecoder = {
   decoderId: number;
   /** Duration of the whole file. Exact also for variable-bitrate MP3 without a Xing header. */
   durationMs: number;

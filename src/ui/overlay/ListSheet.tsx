@@ -54,6 +54,7 @@ export function ListSheet<Item>({
         data={items}
         keyExtractor={getKey}
         renderItem={({ item, index }) => renderItem(item, index)}
+        windowSize={5}
         ListHeaderComponent={listHeader}
         style={layout.fill}
         contentContainerStyle={layout.screenInset}

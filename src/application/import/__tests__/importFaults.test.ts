@@ -1,5 +1,4 @@
-import { createFakeFileStorage } from '@dev/fakeFileStorage';
-import { createFakeKeyValueStorage } from '@dev/fakeKeyValueStorage';
+import { copyStorage, injectWriteFault } from '@/application/__tests__/storageFaults';
 import { setTrackAvailability } from '@/application/storage/setTrackAvailability';
 import { createPlaylistRecord } from '@/domain/__tests__/recordFactories';
 import { createImportFixture, createTaggedMp3, readFixture } from './importFixtures';
@@ -12,39 +11,6 @@ const SCENARIOS = [
   { name: 'an unchanged M4A file', bytes: readFixture('aac.m4a') },
   { name: 'a file that relinks a track', bytes: createTaggedMp3({ TIT2: 'Earlier' }) },
 ];
-
-/** Calls `beforeWrite` before each change to the files or the records. */
-function interceptWrites({ fileStorage, keyValueStorage }, beforeWrite) {
-  function intercept(target, methodNames) {
-    for (const methodName of methodNames) {
-      const method = target[methodName];
-      const callMethod = (...values) => {
-        beforeWrite();
-        return method(...values);
-      };
-      target[methodName] =
-        target === keyValueStorage ? callMethod : async (...values) => callMethod(...values);
-    }
-    return target;
-  }
-
-  const { openWriter } = fileStorage;
-  fileStorage.openWriter = async (path) =>
-    intercept(await openWriter(path), ['writeBytes', 'close']);
-  intercept(fileStorage, ['importFile', 'releaseSource', 'openWriter', 'moveFile', 'deleteFile']);
-  intercept(keyValueStorage, ['setString', 'removeKey']);
-}
-
-/** Returns what the next process would find if this one were killed now. */
-function copyStorage(services) {
-  const fileStorage = createFakeFileStorage();
-  const keyValueStorage = createFakeKeyValueStorage();
-  services.fileStorage.files.forEach((bytes, path) => fileStorage.files.set(path, bytes));
-  for (const key of services.keyValueStorage.getAllKeys()) {
-    keyValueStorage.setString(key, services.keyValueStorage.getString(key));
-  }
-  return { fileStorage, keyValueStorage };
-}
 
 async function readLibraryAfterRestart(services) {
   const fixture = createImportFixture({ services });
@@ -70,23 +36,13 @@ async function runImport(bytes, fault = null, faultIndex = -1) {
   );
   setTrackAvailability(fixture.context, fixture.getTracks()[0].id, false);
 
-  let writeCount = 0;
-  let storageAtKill = null;
-  interceptWrites(services, () => {
-    if (writeCount++ !== faultIndex) return;
-    if (fault === 'failure') throw new Error(`Simulated failure at write ${faultIndex}`);
-    if (fault === 'kill') storageAtKill = copyStorage(services);
-    if (fault === 'fullDisk') {
-      services.fileStorage.setCapacityBytes(0);
-      services.keyValueStorage.setWritesFailing(true);
-    }
-  });
+  const injection = injectWriteFault(services, fault, faultIndex);
   await fixture.importFiles([fixture.addSource('b.mp3', bytes)], PLAYLIST.id);
 
   return {
-    writeCount,
+    writeCount: injection.writeCount,
     report: stores.toast.getState().toast?.message ?? fixture.getStatuses()[1],
-    library: await readLibraryAfterRestart(storageAtKill ?? copyStorage(services)),
+    library: await readLibraryAfterRestart(injection.storageAtKill ?? copyStorage(services)),
   };
 }
 

@@ -1,35 +1,16 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActualBpmLabel } from '@/components/BpmLabel';
 import { ConfirmDialog } from '@/components/ConfirmDialog';
-import { TrackSummary } from '@/components/TrackSummary';
 import type { PlaylistTrack } from '@/domain/playlists/playlist';
 import { useApplication } from '@/hooks/useApplication';
-import { useTrack } from '@/hooks/useRecords';
+import { useStableCallback } from '@/hooks/useStableCallback';
 import { useStoreState } from '@/hooks/useStoreState';
 import { Button } from '@/ui/Button';
 import { ButtonRow } from '@/ui/ButtonRow';
 import { getItemId, rowStyles } from '@/ui/CardList';
-import { StatusIcon } from '@/ui/Icon';
 import { MenuRow } from '@/ui/MenuRow';
 import { ListSheet } from '@/ui/overlay/ListSheet';
-import { ScalePressable } from '@/ui/ScalePressable';
-
-type QueueRowProps = { entry: PlaylistTrack; isCurrent: boolean; onPress: () => void };
-
-function QueueRow({ entry, isCurrent, onPress }: QueueRowProps): ReactElement | null {
-  const { t } = useTranslation();
-  const track = useTrack(entry.trackId);
-  if (track === undefined) return null;
-
-  return (
-    <ScalePressable testID="queue-row" onPress={onPress} style={rowStyles.sheetRow}>
-      <TrackSummary track={track} tempoPercent={entry.tempoPercent} isCurrent={isCurrent} />
-      {isCurrent && <StatusIcon name="volume" label={t('player.currentTrack')} />}
-      <ActualBpmLabel track={track} tempoPercent={entry.tempoPercent} />
-    </ScalePressable>
-  );
-}
+import { QueueRow } from './QueueRow';
 
 type QueueSheetProps = { onClose: () => void };
 
@@ -45,10 +26,10 @@ export function QueueSheet({ onClose }: QueueSheetProps): ReactElement {
   const [firstIndex, setFirstIndex] = useState(queueIndex);
   const [isConfirmingStop, setIsConfirmingStop] = useState(false);
 
-  function selectEntry(entry: PlaylistTrack): void {
+  const selectEntry = useStableCallback((entry: PlaylistTrack) => {
     onClose();
     if (entry !== queue[queueIndex]) playback.playEntry(entry.id);
-  }
+  });
 
   function stopPlayback(): void {
     onClose();
@@ -83,11 +64,7 @@ export function QueueSheet({ onClose }: QueueSheetProps): ReactElement {
       items={queue.slice(firstIndex)}
       getKey={getItemId}
       renderItem={(entry) => (
-        <QueueRow
-          entry={entry}
-          isCurrent={entry === queue[queueIndex]}
-          onPress={() => selectEntry(entry)}
-        />
+        <QueueRow entry={entry} isCurrent={entry === queue[queueIndex]} onSelect={selectEntry} />
       )}
       footer={
         <ButtonRow>

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { TempoStepper } from '@/components/tempo/TempoStepper';
 import { UsualRangeChips } from '@/components/UsualRangeChips';
 import { USUAL_BPM_RANGES } from '@/domain/playlists/tag';
 import { TARGET_BPM_RANGE } from '@/domain/tempo/targetBpm';
@@ -8,7 +9,6 @@ import { useTags } from '@/hooks/useRecords';
 import { formatBpmWithUnit } from '@/i18n/format';
 import { AppText } from '@/ui/AppText';
 import { Slider } from '@/ui/Slider';
-import { Stepper } from '@/ui/Stepper';
 
 type TargetBpmControlsProps = {
   tagIds: string[];
@@ -28,10 +28,7 @@ export function TargetBpmControls({
 
   return (
     <View style={styles.controls}>
-      <Stepper
-        buttonSize={60}
-        decrementLabel={t('tempo.slower')}
-        incrementLabel={t('tempo.faster')}
+      <TempoStepper
         canDecrement={targetBpm > minimumBpm}
         canIncrement={targetBpm < maximumBpm}
         onStep={(direction) => onChange(targetBpm + direction)}
@@ -42,7 +39,7 @@ export function TargetBpmControls({
             {t('common.bpm')}
           </AppText>
         </AppText>
-      </Stepper>
+      </TempoStepper>
       <Slider
         label={t('pace.title')}
         valueText={formatBpmWithUnit(targetBpm)}
