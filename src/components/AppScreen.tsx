@@ -5,6 +5,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/ui/layout';
 import { useOverlayHost } from '@/ui/overlay/OverlayProvider';
+import { COMPACT_FONT_SCALE_LIMIT, FontScaleLimitContext } from '@/ui/theme/fontScale';
 import { usePalette } from '@/ui/theme/PaletteContext';
 import { ToastView } from './ToastView';
 
@@ -37,7 +38,9 @@ export function AppScreen({
       style={[layout.fill, { backgroundColor: palette.background }]}
     >
       {isFocused && <StatusBar style={palette.isDark ? 'light' : 'dark'} />}
-      <View style={{ paddingTop: Math.max(insets.top, 8) }}>{header}</View>
+      <View style={{ paddingTop: Math.max(insets.top, 8) }}>
+        <FontScaleLimitContext value={COMPACT_FONT_SCALE_LIMIT}>{header}</FontScaleLimitContext>
+      </View>
       <View style={layout.fill}>
         {children}
         {isFocused && !isOverlayOpen && <ToastView position={{ [toastEdge]: 4 }} />}
@@ -45,7 +48,7 @@ export function AppScreen({
       <View
         style={[layout.screenInset, styles.footer, { paddingBottom: Math.max(insets.bottom, 12) }]}
       >
-        {footer}
+        <FontScaleLimitContext value={COMPACT_FONT_SCALE_LIMIT}>{footer}</FontScaleLimitContext>
       </View>
     </KeyboardAvoidingView>
   );

@@ -7,6 +7,7 @@ import { formatBpm, formatTempoPercent } from '@/i18n/format';
 import { AppText } from '@/ui/AppText';
 import { Badge } from '@/ui/Badge';
 import { layout } from '@/ui/layout';
+import { COMPACT_FONT_SCALE_LIMIT, FontScaleLimitContext } from '@/ui/theme/fontScale';
 
 type OriginalBpmLabelProps = { track: Track };
 
@@ -29,18 +30,20 @@ type ActualBpmLabelProps = { track: Track; tempoPercent: number };
 export function ActualBpmLabel({ track, tempoPercent }: ActualBpmLabelProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View style={layout.alignEnd}>
-      {track.bpmSource === 'fallback' ? (
-        <OriginalBpmLabel track={track} />
-      ) : (
-        <AppText variant="bodyBold" isTabular>
-          {formatBpm(calculateActualBpm(track.originalBpm, tempoPercent))}{' '}
-          <AppText variant="caption">{t('common.bpm')}</AppText>
+    <FontScaleLimitContext value={COMPACT_FONT_SCALE_LIMIT}>
+      <View style={layout.alignEnd}>
+        {track.bpmSource === 'fallback' ? (
+          <OriginalBpmLabel track={track} />
+        ) : (
+          <AppText variant="bodyBold" isTabular>
+            {formatBpm(calculateActualBpm(track.originalBpm, tempoPercent))}{' '}
+            <AppText variant="caption">{t('common.bpm')}</AppText>
+          </AppText>
+        )}
+        <AppText variant="caption" color={tempoPercent === 0 ? undefined : 'accentText'} isTabular>
+          {formatTempoPercent(tempoPercent)}
         </AppText>
-      )}
-      <AppText variant="caption" color={tempoPercent === 0 ? undefined : 'accentText'} isTabular>
-        {formatTempoPercent(tempoPercent)}
-      </AppText>
-    </View>
+      </View>
+    </FontScaleLimitContext>
   );
 }

@@ -4,6 +4,7 @@ import { calculatePlaybackDurationMs } from '@/domain/tempo/tempo';
 import type { Track } from '@/domain/tracks/track';
 import { useIsTrackUnavailable } from '@/hooks/useRecords';
 import { formatDuration } from '@/i18n/format';
+import { useIsLargeText } from '@/ui/theme/fontScale';
 import { Artwork } from './Artwork';
 import { TrackText } from './TrackText';
 
@@ -22,9 +23,10 @@ export function TrackSummary({
 }: TrackSummaryProps): ReactElement {
   const { t } = useTranslation();
   const isUnavailable = useIsTrackUnavailable(track.id);
+  const isLargeText = useIsLargeText();
   return (
     <>
-      <Artwork track={track} />
+      {!isLargeText && <Artwork track={track} />}
       <TrackText
         title={track.title}
         artist={track.artist}

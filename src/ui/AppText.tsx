@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
+import { useMaxFontScale } from './theme/fontScale';
 import type { ColorName } from './theme/palette';
 import { usePalette } from './theme/PaletteContext';
-import { getMaxFontScale, TEXT_VARIANTS, type TextVariant } from './theme/typography';
+import { TEXT_VARIANTS, type TextVariant } from './theme/typography';
 
 type AppTextProps = TextProps & {
   variant?: TextVariant;
@@ -21,9 +22,10 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const palette = usePalette();
+  const maxFontScale = useMaxFontScale(variant);
   return (
     <Text
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={maxFontScale}
       {...textProps}
       style={[
         TEXT_VARIANTS[variant],

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { useMaxFontScale } from './theme/fontScale';
 import { usePalette } from './theme/PaletteContext';
 import { MIN_TOUCH_SIZE } from './theme/tokens';
-import { getMaxFontScale, TEXT_VARIANTS, type TextVariant } from './theme/typography';
+import { TEXT_VARIANTS, type TextVariant } from './theme/typography';
 
 type AppTextInputProps = TextInputProps & { label: string; variant?: TextVariant };
 
@@ -13,12 +14,13 @@ export function AppTextInput({
   ...inputProps
 }: AppTextInputProps): ReactElement {
   const palette = usePalette();
+  const maxFontScale = useMaxFontScale(variant);
   // A line height moves the text of a single-line input off centre on iOS.
   const { fontFamily, fontSize } = TEXT_VARIANTS[variant];
   return (
     <TextInput
       aria-label={label}
-      maxFontSizeMultiplier={getMaxFontScale(variant)}
+      maxFontSizeMultiplier={maxFontScale}
       placeholderTextColor={palette.textSecondary}
       cursorColor={palette.accent}
       keyboardAppearance={palette.isDark ? 'dark' : 'light'}

@@ -4,6 +4,7 @@ import type { IconName } from './icons';
 import { IconTile } from './IconTile';
 import { layout } from './layout';
 import { ScalePressable, type ScalePressableProps } from './ScalePressable';
+import { useIsLargeText } from './theme/fontScale';
 import { TitleBlock } from './TitleBlock';
 
 export type MenuRowProps = Omit<ScalePressableProps, 'children' | 'style'> & {
@@ -24,9 +25,10 @@ export function MenuRow({
   children,
   ...pressableProps
 }: MenuRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
   const content = (
     <View style={[layout.row, styles.row]}>
-      {icon && <IconTile icon={icon} />}
+      {icon && !isLargeText && <IconTile icon={icon} />}
       <TitleBlock
         title={label}
         subtitle={description}
@@ -42,4 +44,12 @@ export function MenuRow({
   );
 }
 
-const styles = StyleSheet.create({ row: { minHeight: 54, paddingVertical: 9 } });
+const styles = StyleSheet.create({
+  row: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    minHeight: 54,
+    paddingVertical: 9,
+  },
+});

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from './AppText';
 import { layout } from './layout';
+import { useIsLargeText } from './theme/fontScale';
 import type { ColorName } from './theme/palette';
 import type { TextVariant } from './theme/typography';
 
@@ -24,7 +25,7 @@ export function TitleBlock({
   titleLineCount,
 }: TitleBlockProps): ReactElement {
   return (
-    <View style={layout.fill}>
+    <View style={[layout.fill, useIsLargeText() && styles.largeText]}>
       <AppText variant={titleVariant} color={titleColor} numberOfLines={titleLineCount}>
         {title}
       </AppText>
@@ -36,3 +37,6 @@ export function TitleBlock({
     </View>
   );
 }
+
+// In a wrapping row, this moves wide trailing content to its own line.
+const styles = StyleSheet.create({ largeText: { minWidth: '52%' } });

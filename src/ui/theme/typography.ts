@@ -22,8 +22,3 @@ export const TEXT_VARIANTS = {
 } satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof TEXT_VARIANTS;
-
-/** Small text follows the system text size up to double; larger text grows to 36 points at most. */
-export function getMaxFontScale(variant: TextVariant): number {
-  return Math.max(1, Math.min(2, 36 / TEXT_VARIANTS[variant].fontSize));
-}

@@ -20,6 +20,7 @@ import { rowStyles } from '@/ui/CardList';
 import { IconButton } from '@/ui/IconButton';
 import { layout } from '@/ui/layout';
 import { ScalePressable } from '@/ui/ScalePressable';
+import { useIsLargeText } from '@/ui/theme/fontScale';
 
 type PlaylistCardProps = { playlist: Playlist };
 
@@ -30,6 +31,7 @@ export const PlaylistCard = memo(function PlaylistCard({
   const navigation = useNavigation();
   const application = useApplication();
   const { requestPlayback } = usePlaybackStarter();
+  const isLargeText = useIsLargeText();
   const { id: playlistId, name } = playlist;
   const entries = useResolvedEntries(playlist.entries);
   const tags = useTags().filter(({ id }) => playlist.tagIds.includes(id));
@@ -45,7 +47,12 @@ export const PlaylistCard = memo(function PlaylistCard({
         onPress={() => navigation.navigate('Playlist', { playlistId })}
         style={[layout.fill, layout.row, styles.content]}
       >
-        <Artwork track={entries.find(({ track }) => track.artworkUri !== null)?.track} size={64} />
+        {!isLargeText && (
+          <Artwork
+            track={entries.find(({ track }) => track.artworkUri !== null)?.track}
+            size={64}
+          />
+        )}
         <View style={layout.fill}>
           <AppText variant="heading" numberOfLines={2}>
             {name}

@@ -10,6 +10,7 @@ import { AppText } from '@/ui/AppText';
 import { Chip } from '@/ui/Chip';
 import { createTouchDownProps } from '@/ui/createTouchDownProps';
 import { layout } from '@/ui/layout';
+import { COMPACT_FONT_SCALE_LIMIT, FontScaleLimitContext } from '@/ui/theme/fontScale';
 import { BeatCounter } from './BeatCounter';
 
 type CountdownPanelProps = { track: Track };
@@ -31,22 +32,24 @@ export function CountdownPanel({ track }: CountdownPanelProps): ReactElement {
   }
 
   return (
-    <View style={[layout.compactRow, styles.panel]}>
-      <BeatCounter grid={grid} />
-      {track.blockAnchorsMs.length > 0 && (
+    <FontScaleLimitContext value={COMPACT_FONT_SCALE_LIMIT}>
+      <View style={[layout.compactRow, styles.panel]}>
+        <BeatCounter grid={grid} />
+        {track.blockAnchorsMs.length > 0 && (
+          <Chip
+            icon="rotateCcw"
+            isLabelHidden
+            label={t('countdown.reset')}
+            onPress={() => reportResult(application, resetBlockStarts(application, track.id))}
+          />
+        )}
         <Chip
-          icon="rotateCcw"
-          isLabelHidden
-          label={t('countdown.reset')}
-          onPress={() => reportResult(application, resetBlockStarts(application, track.id))}
+          label={t('countdown.setBlockStart')}
+          {...createTouchDownProps(() => reportResult(application, setBlockStart(application)))}
+          style={styles.blockStartButton}
         />
-      )}
-      <Chip
-        label={t('countdown.setBlockStart')}
-        {...createTouchDownProps(() => reportResult(application, setBlockStart(application)))}
-        style={styles.blockStartButton}
-      />
-    </View>
+      </View>
+    </FontScaleLimitContext>
   );
 }
 

@@ -23,6 +23,8 @@ export function NowPlaying({ track, vinyl }: NowPlayingProps): ReactElement {
 
   return (
     <ScrollView
+      // A new timer resets the scroll position, so that its card is visible.
+      key={timerSession?.id}
       alwaysBounceVertical={false}
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
       contentContainerStyle={[layout.grow, layout.screenInset]}

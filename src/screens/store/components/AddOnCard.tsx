@@ -30,4 +30,6 @@ export function AddOnCard({ productId, isHighlighted }: AddOnCardProps): ReactEl
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: 14 } });
+const styles = StyleSheet.create({
+  card: { flexWrap: 'wrap', justifyContent: 'flex-end', padding: 14 },
+});

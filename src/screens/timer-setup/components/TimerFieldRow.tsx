@@ -24,7 +24,7 @@ export function TimerFieldRow({ field, text, onChange }: TimerFieldRowProps): Re
 
   return (
     <View style={styles.field}>
-      <View style={layout.compactRow}>
+      <View style={layout.wrappingRow}>
         <TitleBlock title={name} subtitle={field === 'rounds' ? undefined : t('timer.seconds')} />
         <Stepper
           decrementLabel={t('timer.decrease', { name })}

@@ -59,6 +59,6 @@ export const TrackRow = memo(function TrackRow({
 });
 
 const styles = StyleSheet.create({
-  content: { paddingRight: 2 },
+  content: { paddingRight: 6 },
   bpmButton: { minWidth: MIN_TOUCH_SIZE, minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
 });
