@@ -32,7 +32,7 @@ type Note = { voice: Float32Array; gain: number };
 const STEPS_PER_BEAT = 4;
 const STEPS_PER_BAR = 16;
 const STEPS_PER_BLOCK = 128;
-/** No note lasts longer than one beat at the fastest supported tempo. */
+/** The duration of the longest voice. */
 const MAX_NOTE_MS = 200;
 const ROOT_FREQUENCY_HZ = 55;
 /** The bass note of each bar, in semitones above the root. */

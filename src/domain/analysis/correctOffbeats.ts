@@ -7,7 +7,7 @@ type AccentFeatures = { bandLevels: BandLevels; envelope: Float32Array; firstAtt
 
 /** An attack raises the envelope for this many frames. */
 const ATTACK_FRAMES = 5;
-/** A beat and a half includes the previous note of the same phase, so a plain repeat is no accent. */
+/** A beat and a half includes the same step of the previous beat, so a repeat is no accent. */
 const ACCENT_CONTEXT_STEPS = 6;
 /** A dynamic accent is about a tenth of the size of an onset, so this makes the two comparable. */
 const DYNAMIC_ACCENT_WEIGHT = 10;

@@ -1,6 +1,6 @@
 import { runForEachIndex, type Task } from './task';
 
-/** The envelope of the softest music deviates by 3% of the RMS level; a pure tone's by under 2%. */
+/** The envelope of the softest music deviates by 3% of the RMS level; most drones' by less. */
 const MIN_RELATIVE_DEVIATION = 0.025;
 /** Attacks are rare and large, which gives music a skewness over 1.8. Ripple is more symmetric. */
 const MIN_SKEWNESS = 1.6;

@@ -2,7 +2,7 @@ import { createFilterBank, type BandLevels } from './bandLevels';
 import { detectAttacks } from './detectAttacks';
 import { estimatePeriod } from './estimatePeriod';
 import { convertPeriodToBpm, FRAME_RATE } from './frames';
-import { calculateRmsLevel } from './loudness';
+import { calculateRmsLevel, findAudibleRange } from './loudness';
 import { calculateOnsetEnvelope } from './onsetEnvelope';
 import { pickOnsets } from './pickOnsets';
 import { refinePeriod } from './refinePeriod';
@@ -13,12 +13,21 @@ export { ANALYSIS_SAMPLE_RATE } from './frames';
 
 /** The autocorrelation needs two beats at the slowest tempo. */
 const MIN_FRAME_COUNT = 2 * FRAME_RATE;
+/** A sound that stops abruptly ends with a click, which would pass for an attack. */
+const FINAL_CLICK_FRAMES = 5;
 
 /** Returns the unrounded tempo of an excerpt, or null if it has no steady beat. */
-export function* estimateBpm(bandLevels: BandLevels): Task<number | null> {
+export function* estimateBpm(excerptLevels: BandLevels): Task<number | null> {
+  const rmsLevel = yield* calculateRmsLevel(excerptLevels);
+  if (rmsLevel === 0) return null;
+
+  const { firstAudibleFrame, lastAudibleFrame } = yield* findAudibleRange(excerptLevels, rmsLevel);
+  const endFrame = lastAudibleFrame - FINAL_CLICK_FRAMES;
+  if (endFrame - firstAudibleFrame < MIN_FRAME_COUNT) return null;
+
+  const bandLevels = excerptLevels.map((levels) => levels.subarray(firstAudibleFrame, endFrame));
   const envelope = yield* calculateOnsetEnvelope(bandLevels);
-  const hasAttacks = yield* detectAttacks(envelope, yield* calculateRmsLevel(bandLevels));
-  if (!hasAttacks || envelope.length < MIN_FRAME_COUNT) return null;
+  if (!(yield* detectAttacks(envelope, rmsLevel))) return null;
 
   const strongestPeriod = yield* estimatePeriod(envelope);
   if (strongestPeriod === null) return null;

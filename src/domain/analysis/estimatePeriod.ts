@@ -16,7 +16,7 @@ const CANDIDATE_COUNT = Math.ceil(Math.log(MAX_BPM / MIN_BPM) / Math.log(CANDIDA
 const COMB_BEAT_COUNTS = [1, 2, 3, 4, 8, 16];
 /** Eighth notes count like one lag of the comb. */
 const EIGHTH_NOTE_WEIGHT = 1 / COMB_BEAT_COUNTS.length;
-/** Only their presence counts: a higher peak is no better evidence for this tempo than its double. */
+/** Only their presence counts, because a higher peak supports double the tempo as much. */
 const MAX_EIGHTH_NOTE_PEAK = 0.3;
 /** Thirty-second notes are rare, so a candidate that implies them is probably half the tempo. */
 const THIRTY_SECOND_NOTE_PENALTY = 0.25;
@@ -28,11 +28,11 @@ const TEMPO_PRIOR_PENALTY = 0.14;
 const SLOW_BPM = 70;
 const STRONG_PEAK_RATIO = 0.5;
 /** Only identical pulses correlate this well. Below 1 minus this value, a peak is absent. */
-const UNIFORM_PULSE_PEAK = 0.85;
+const UNIFORM_PULSE_PEAK = 0.87;
 
 /**
  * The lowest comb score of a beat in 1 s of audio. It falls with the square root of the duration,
- * like the scores that noise and speech reach by chance, and is three times those.
+ * like the scores that noise and speech reach by chance, and is above those.
  */
 const MIN_COMB_SCORE = 1;
 
@@ -45,6 +45,10 @@ export function isDetectablePeriod(period: number): boolean {
   return period <= getCandidatePeriod(-1) && period >= getCandidatePeriod(CANDIDATE_COUNT);
 }
 
+function calculatePriorPenalty(period: number): number {
+  return TEMPO_PRIOR_PENALTY * Math.log2(convertPeriodToBpm(period) / PREFERRED_BPM) ** 2;
+}
+
 function scorePeriod(autocovariance: Float32Array, period: number): number {
   const getPeak = (beatCount: number): number =>
     getAutocorrelation(autocovariance, beatCount * period);
@@ -52,7 +56,7 @@ function scorePeriod(autocovariance: Float32Array, period: number): number {
     calculateCombScore(autocovariance, period, COMB_BEAT_COUNTS) +
     EIGHTH_NOTE_WEIGHT * Math.min(getPeak(1 / 2), MAX_EIGHTH_NOTE_PEAK) -
     THIRTY_SECOND_NOTE_PENALTY * Math.max(getPeak(1 / 8), getPeak(3 / 8)) -
-    TEMPO_PRIOR_PENALTY * Math.log2(convertPeriodToBpm(period) / PREFERRED_BPM) ** 2
+    calculatePriorPenalty(period)
   );
 }
 
@@ -62,9 +66,10 @@ function isHalfTempo(autocovariance: Float32Array, period: number): boolean {
     return eighthNotePeak >= STRONG_PEAK_RATIO * getAutocorrelation(autocovariance, period);
   }
   // Identical pulses with nothing between them, as from a metronome, are beats.
+  const priorGain = calculatePriorPenalty(period) - calculatePriorPenalty(period / 2);
   return (
     isDetectablePeriod(period / 2) &&
-    eighthNotePeak >= UNIFORM_PULSE_PEAK &&
+    eighthNotePeak + priorGain >= UNIFORM_PULSE_PEAK &&
     getAutocorrelation(autocovariance, period / 4) < 1 - UNIFORM_PULSE_PEAK
   );
 }

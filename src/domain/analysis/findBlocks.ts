@@ -4,10 +4,10 @@ import { calculateQuantile } from './statistics';
 import { runForEachIndex, runInBatches, type Task } from './task';
 import { findBestPath, type TransitionModel } from './viterbi';
 
-const BEATS_PER_BAR = 4;
+export const BEATS_PER_BAR = 4;
 /** A change is half as likely at each lower level of the phrase: 8 bars, 4, 2 and 1. */
 const BAR_WEIGHTS = [1, 1 / 8, 1 / 4, 1 / 8, 1 / 2, 1 / 8, 1 / 4, 1 / 8];
-/** About one block in ten starts a new section. Such a change has the score 1, and none has more. */
+/** About one block in ten starts a new section. Such a change gets the maximum score of 1. */
 const SECTION_CHANGE_QUANTILE = 0.9;
 /** The smallest novelty of a section change, as a part of the RMS level. */
 const MIN_SECTION_CHANGE = 0.1;

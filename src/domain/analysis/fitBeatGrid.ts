@@ -1,7 +1,7 @@
 import { BEATS_PER_BLOCK } from '@/domain/countdown/beatMap';
 import type { BandLevels } from './bandLevels';
 import { correctOffbeats } from './correctOffbeats';
-import { findBlocks } from './findBlocks';
+import { BEATS_PER_BAR, findBlocks } from './findBlocks';
 import { convertBpmToPeriod, convertPeriodToBpm, FRAME_RATE } from './frames';
 import { calculateRmsLevel, findAudibleRange, type AudibleRange } from './loudness';
 import { calculateOnsetEnvelope } from './onsetEnvelope';
@@ -52,8 +52,8 @@ export function* fitBeatGrid(bandLevels: BandLevels, bpm: number): Task<FittedBe
   const envelope = yield* calculateOnsetEnvelope(bandLevels);
   const onsets = yield* pickOnsets(envelope);
   const tempo = yield* trackTempo(envelope, onsets, period);
-  const hasTwoBeats = range.lastAudibleFrame - range.firstAudibleFrame >= 2 * period;
-  if (tempo === null || !hasTwoBeats) return createBeatGrid(bpm, spaceBlocksEvenly(range, period));
+  const hasWholeBar = range.lastAudibleFrame - range.firstAudibleFrame >= BEATS_PER_BAR * period;
+  if (tempo === null || !hasWholeBar) return createBeatGrid(bpm, spaceBlocksEvenly(range, period));
 
   const trackedFrames = yield* trackBeats(onsets, tempo, envelope.length);
   const gridFrames = yield* correctOffbeats({ ...range, bandLevels, envelope }, trackedFrames);

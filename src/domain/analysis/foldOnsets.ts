@@ -1,4 +1,5 @@
 import type { Onsets } from './pickOnsets';
+import { runForEachIndex, type Task } from './task';
 
 export type FrameRange = { startFrame: number; endFrame: number };
 
@@ -26,23 +27,24 @@ function smoothCircularly(bins: Float32Array): Float32Array {
  * Returns the histogram of onset strength in a range over the phase of `period`. Phase 0 is at the
  * centre of the range, so a small change of `period` widens the peaks without moving them.
  */
-export function foldOnsets(
+export function* foldOnsets(
   { frames, strengths }: Onsets,
   { startFrame, endFrame }: FrameRange,
   period: number,
-): Float32Array {
+): Task<Float32Array> {
   const bins = new Float32Array(PHASE_BIN_COUNT);
   const centreFrame = (startFrame + endFrame) / 2;
   const originFrame = centreFrame - Math.ceil((centreFrame - startFrame) / period) * period;
   const binsPerFrame = PHASE_BIN_COUNT / period;
-  const endIndex = findFirstIndexFrom(frames, endFrame);
+  const startIndex = findFirstIndexFrom(frames, startFrame);
 
-  for (let index = findFirstIndexFrom(frames, startFrame); index < endIndex; index++) {
+  yield* runForEachIndex(findFirstIndexFrom(frames, endFrame) - startIndex, 4096, (offset) => {
+    const index = startIndex + offset;
     const position = (frames[index]! - originFrame) * binsPerFrame;
     const bin = position | 0;
     const upperShare = (position - bin) * strengths[index]!;
     bins[bin % PHASE_BIN_COUNT]! += strengths[index]! - upperShare;
     bins[(bin + 1) % PHASE_BIN_COUNT]! += upperShare;
-  }
+  });
   return smoothCircularly(smoothCircularly(bins));
 }

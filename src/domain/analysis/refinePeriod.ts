@@ -35,9 +35,8 @@ function* searchPeriod(
 
   const scores = [];
   for (let index = 0; index <= 2 * stepRadius; index++) {
-    const bins = foldOnsets(onsets, range, getPeriod(index));
+    const bins = yield* foldOnsets(onsets, range, getPeriod(index));
     scores.push(bins.reduce((sum, value) => sum + value * value, 0));
-    yield;
   }
   return getPeriod(findPeakPosition(scores));
 }

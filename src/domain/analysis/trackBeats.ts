@@ -10,7 +10,7 @@ type Segment = ScoreRow & { startFrame: number; period: number };
 
 /** Two bars hold a whole rhythmic pattern. The count is even, so the centre is on a beat. */
 const SEGMENT_BEAT_COUNT = 8;
-/** Offbeats count almost as much as beats, so a passage that accents them does not move the grid. */
+/** Offbeats count almost as much as beats, so a passage that accents them keeps the phase. */
 const OFFBEAT_WEIGHT = 0.8;
 /** A jump, as at a cut in a mix, needs the full score of four segments. */
 const PHASE_TRANSITIONS: TransitionModel = { maxDrift: 3, driftPenalty: 0.2, jumpPenalty: 4 };
@@ -24,7 +24,7 @@ function* scoreSegments(onsets: Onsets, tempo: TempoCurve, frameCount: number): 
     const centreFrame = startFrame + (SEGMENT_BEAT_COUNT / 2) * tempo.getLocalPeriod(startFrame);
     const period = tempo.getLocalPeriod(centreFrame);
     const endFrame = startFrame + SEGMENT_BEAT_COUNT * period;
-    const bins = foldOnsets(onsets, { startFrame, endFrame }, period);
+    const bins = yield* foldOnsets(onsets, { startFrame, endFrame }, period);
     const strengths = bins.map(
       (value, bin) => value + OFFBEAT_WEIGHT * bins.at(bin - PHASE_BIN_COUNT / 2)!,
     );
@@ -32,22 +32,22 @@ function* scoreSegments(onsets: Onsets, tempo: TempoCurve, frameCount: number): 
     const scores = strengths.map((strength) => strength / onsetStrength);
     segments.push({ startFrame, period, scores, onsetStrength });
     startFrame = endFrame;
-    yield;
   }
   return segments;
 }
 
-/** Returns beats at exactly `period` if they are all close to `beatFrames`, or else `beatFrames`. */
-function regularizeBeats(beatFrames: number[], period: number): number[] {
+/** Spaces `beatFrames` by exactly `period`, unless that moves one of them too far. */
+function* regularizeBeats(beatFrames: number[], period: number): Task<number[]> {
   const offsets = beatFrames.map((frame, beat) => frame - beat * period);
   const medianOffset = calculateQuantile(offsets, 0.5);
+  yield;
   const isSteady = offsets.every(
     (offset) => Math.abs(offset - medianOffset) <= MAX_ATTACK_DELAY_FRAMES,
   );
   return isSteady ? beatFrames.map((_, beat) => medianOffset + beat * period) : beatFrames;
 }
 
-/** Returns the fractional frame of each beat, from just before frame 0 to beyond `frameCount`. */
+/** Returns the fractional frame of each beat, from just before frame 0 to about `frameCount`. */
 export function* trackBeats(onsets: Onsets, tempo: TempoCurve, frameCount: number): Task<number[]> {
   const segments = yield* scoreSegments(onsets, tempo, frameCount);
   const { states } = yield* findBestPath(yield* weightRows(segments), PHASE_TRANSITIONS);
@@ -61,5 +61,5 @@ export function* trackBeats(onsets: Onsets, tempo: TempoCurve, frameCount: numbe
     }
     yield;
   }
-  return regularizeBeats(beatFrames, tempo.period);
+  return yield* regularizeBeats(beatFrames, tempo.period);
 }

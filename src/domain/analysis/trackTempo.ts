@@ -24,7 +24,7 @@ const CANDIDATE_RATIO = 1.002;
 const CANDIDATE_RADIUS = 100;
 /** A jump to another tempo needs the comb scores of about a minute of a clear beat. */
 const TEMPO_TRANSITIONS: TransitionModel = { maxDrift: 4, driftPenalty: 0.1, jumpPenalty: 4 };
-/** Aperiodic audio reaches about half of this mean comb score. */
+/** Noise and speech reach up to half of this mean comb score. */
 const MIN_MEAN_COMB_SCORE = 0.06;
 /** A tapped tempo is up to 4% off. */
 const MAX_PERIOD_ERROR = 0.06;

@@ -107,6 +107,11 @@ describe('detectBpm', () => {
     ['white noise', () => renderNoise(20)],
     ['a sine tone', () => renderSignal(20, (timeSec) => sin(2 * PI * 55 * timeSec))],
     ['a sawtooth drone', () => renderSignal(20, (timeSec) => ((110 * timeSec) % 1) - 0.5)],
+    [
+      'a tone between silences',
+      () =>
+        renderSignal(20, (timeSec) => (abs(timeSec - 10) < 6.01 ? sin(2 * PI * 55 * timeSec) : 0)),
+    ],
     ['a sustained chord', () => renderTrack({ bpm: null, durationMs: 20_000 })],
   ])('returns null for %s', async (_, render) => {
     expect(await detectBpm(render())).toBeNull();

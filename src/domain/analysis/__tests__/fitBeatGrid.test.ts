@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { calculateBeatTimeMs } from '@dev/audio/synthesizeTrack';
 import { renderClap, renderHat, renderKick } from '@dev/audio/voices';
 import { createFilterBank } from '@/domain/analysis/bandLevels';
@@ -208,4 +209,23 @@ describe('fitBeatGrid', () => {
       expectBlockStarts(beatGrid, [0]);
     },
   );
+
+  it('returns ascending integers inside the track for any audio and tempo', async () => {
+    const audioArbitrary = fc.record({
+      bpm: fc.option(fc.integer({ min: 60, max: 200 })),
+      leadingSilenceMs: fc.integer({ min: 0, max: 5000 }),
+      soundMs: fc.integer({ min: 50, max: 15_000 }),
+    });
+
+    await fc.assert(
+      fc.asyncProperty(audioArbitrary, fc.integer({ min: 40, max: 220 }), async (audio, bpm) => {
+        const durationMs = audio.leadingSilenceMs + audio.soundMs;
+        const { blockStartsMs } = await fitSamples(renderTrack({ ...audio, durationMs }), bpm);
+        const isValid = (startMs, index) =>
+          Number.isInteger(startMs) && startMs > (blockStartsMs[index - 1] ?? -1);
+        return blockStartsMs.every(isValid) && blockStartsMs.at(-1) < durationMs;
+      }),
+      { seed: 1, numRuns: 30 },
+    );
+  });
 });
