@@ -2,16 +2,14 @@ import type { CueAudioModule, NativeCue } from '@modules/cue-audio';
 import { createEmitter } from '@/services/emitter';
 
 /** The values of `CueQueue` in Swift and Kotlin. */
-export const COMMIT_MARGIN_MS = 40;
-export const DUPLICATE_WINDOW_MS = 300;
+export const COMMIT_MARGIN_MS = 30;
+export const DUPLICATE_WINDOW_MS = 3_600_000;
 
 export function isDuplicate(
-  first: Omit<NativeCue, 'clipId'>,
-  second: Omit<NativeCue, 'clipId'>,
+  takenCue: Omit<NativeCue, 'clipId'>,
+  cue: Omit<NativeCue, 'clipId'>,
 ): boolean {
-  return (
-    first.id === second.id && Math.abs(first.startTimeMs - second.startTimeMs) < DUPLICATE_WINDOW_MS
-  );
+  return takenCue.id === cue.id && cue.startTimeMs - takenCue.startTimeMs < DUPLICATE_WINDOW_MS;
 }
 
 type PlayedNativeCue = NativeCue & { volume: number };

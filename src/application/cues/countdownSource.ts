@@ -7,19 +7,27 @@ import type { PositionSnapshot } from '@/domain/playback/positionSnapshot';
 import type { ResolvedEntry } from '@/domain/playlists/entries';
 import { calculatePlaybackRate } from '@/domain/tempo/tempo';
 
-function createCountdownEntry({ entry, track }: ResolvedEntry): CountdownEntry {
+function createCountdownEntry(
+  { entry, track }: ResolvedEntry,
+  sequenceNumber: number,
+): CountdownEntry {
   return {
-    id: entry.id,
+    id: `${entry.id}/${sequenceNumber}`,
     grid: getCountdownGrid(track),
     durationMs: track.durationMs,
     playbackRate: calculatePlaybackRate(entry.tempoPercent),
   };
 }
 
-/** Returns null unless the countdown is owned and enabled, and a track is loaded. */
+/**
+ * Returns null unless the countdown is owned and enabled, and a track is loaded. `sequenceNumber`
+ * must rise by 1 at each track change and backward seek. Repeated beats then get new cue IDs, and
+ * a count across two tracks keeps its IDs.
+ */
 export function getCountdownSource(
   context: AppContext,
   position: PositionSnapshot,
+  sequenceNumber: number,
 ): CountdownSource | null {
   const { countdownEnabled } = context.stores.records.getState().settings;
   const current = getCurrentEntry(context);
@@ -29,8 +37,8 @@ export function getCountdownSource(
   const next = getAdjacentEntry(context, 1);
   return {
     position,
-    previous: previous === undefined ? null : createCountdownEntry(previous),
-    current: createCountdownEntry(current),
-    next: next === undefined ? null : createCountdownEntry(next),
+    previous: previous === undefined ? null : createCountdownEntry(previous, sequenceNumber - 1),
+    current: createCountdownEntry(current, sequenceNumber),
+    next: next === undefined ? null : createCountdownEntry(next, sequenceNumber + 1),
   };
 }

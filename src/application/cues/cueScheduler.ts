@@ -6,12 +6,17 @@ import {
   addPositionReport,
   applyRateChange,
   estimatePosition,
+  isBackwardSeek,
   type PositionHistory,
 } from '@/domain/cues/positionFilter';
 import type { PlaybackSession } from '@/domain/playback/playbackSession';
 import { calculatePlaybackRate } from '@/domain/tempo/tempo';
 import { startClipLoader } from './clipLoader';
 import { getCountdownSource } from './countdownSource';
+
+function getEntryId({ queue, queueIndex }: PlaybackSession): string | undefined {
+  return queue[queueIndex]?.id;
+}
 
 function updatePositionHistory(
   history: PositionHistory,
@@ -40,6 +45,7 @@ function updatePositionHistory(
 export function startCueScheduler(context: AppContext): void {
   const { services, stores } = context;
   let positionHistory: PositionHistory = [stores.playback.getState().position];
+  let sequenceNumber = 0;
   let schedule: CueSchedule = { cues: [], droppedCountIds: [] };
 
   function updateSchedule(): void {
@@ -49,7 +55,7 @@ export function startCueScheduler(context: AppContext): void {
       nowMs: services.clock.getMonotonicMs(),
       offsetMs: cueOffsetMs,
       timerSession: isTimerOwned(context) ? stores.timer.getState().session : null,
-      countdown: getCountdownSource(context, estimatePosition(positionHistory)),
+      countdown: getCountdownSource(context, estimatePosition(positionHistory), sequenceNumber),
       droppedCountIds: schedule.droppedCountIds,
     });
     if (hadCues || schedule.cues.length > 0) {
@@ -60,7 +66,10 @@ export function startCueScheduler(context: AppContext): void {
   startClipLoader(context);
   stores.playback.subscribe((session, previousSession) => {
     const nowMs = services.clock.getMonotonicMs();
-    positionHistory = updatePositionHistory(positionHistory, session, previousSession, nowMs);
+    const previousHistory = positionHistory;
+    positionHistory = updatePositionHistory(previousHistory, session, previousSession, nowMs);
+    const hasEntryChanged = getEntryId(session) !== getEntryId(previousSession);
+    if (hasEntryChanged || isBackwardSeek(previousHistory, positionHistory)) sequenceNumber += 1;
     updateSchedule();
   });
   stores.timer.subscribe(updateSchedule);

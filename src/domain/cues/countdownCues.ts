@@ -10,6 +10,7 @@ const SCHEDULE_HORIZON_MS = 60_000;
 const BEAT_CONTINUITY_TOLERANCE_MS = 80;
 
 export type CountdownEntry = {
+  /** Differs each time that playback passes through the track, because a cue ID plays only once. */
   id: string;
   grid: CountdownGrid | null;
   durationMs: number;

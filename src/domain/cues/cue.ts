@@ -15,7 +15,7 @@ export type CueVariant = 'beep' | 'normal' | 'fast' | 'faster' | 'fastest';
 export type CueSound = { phrase: CuePhrase; variant: CueVariant };
 
 export type Cue = CueSound & {
-  /** The same for one beat or one timer second in every schedule, although its time can change. */
+  /** Identifies one occurrence of a beat or a timer second in every schedule. It plays only once. */
   id: string;
   /** The monotonic time at which the first sample is heard. */
   startTimeMs: number;

@@ -4,6 +4,8 @@ import { extrapolatePositionMs, type PositionSnapshot } from '@/domain/playback/
 const MAX_REPORT_COUNT = 8;
 /** Two reports with ±15 ms of jitter differ by up to 39 ms of track time at +30%. */
 const DISCONTINUITY_THRESHOLD_MS = 50;
+/** Exceeds the correction that follows a tempo change which the engine applies late. */
+const MIN_BACKWARD_SEEK_MS = 400;
 
 /** The latest reports of uninterrupted playback at one rate, newest first. */
 export type PositionHistory = readonly [PositionSnapshot, ...PositionSnapshot[]];
@@ -36,6 +38,16 @@ export function addPositionReport(
   const newestReport = { ...report, positionMs: Math.max(report.positionMs, estimate.positionMs) };
   if (report.playbackRate !== estimate.playbackRate) return [newestReport];
   return [newestReport, ...history.slice(0, MAX_REPORT_COUNT - 1)];
+}
+
+/** Returns whether playback repeats audio between `previousHistory` and `history`. */
+export function isBackwardSeek(
+  previousHistory: PositionHistory,
+  history: PositionHistory,
+): boolean {
+  const { positionMs, timestampMs } = estimatePosition(history);
+  const expectedPositionMs = extrapolatePositionMs(estimatePosition(previousHistory), timestampMs);
+  return expectedPositionMs - positionMs >= MIN_BACKWARD_SEEK_MS;
 }
 
 /** Predicts the effect of a tempo command, because a JS stall can delay the engine's report of it. */

@@ -18,7 +18,7 @@ export type CuePlayer = {
   loadClip: (sound: CueSound, samples: Float32Array) => void;
   /**
    * Replaces every cue that has not started with `cues`, which are in order of start time.
-   * A late cue is dropped, and so is one whose `id` has started within 300 ms of its time.
+   * A late cue is dropped, and so is one whose `id` has played in the last hour.
    * `volume` is from 0 to 1.
    */
   setSchedule: (cues: readonly Cue[], volume: number) => void;

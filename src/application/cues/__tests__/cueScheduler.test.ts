@@ -84,6 +84,30 @@ describe('startCueScheduler', () => {
     expect(formatPlayedCues(context)).toBe('four@2 three@2.5 two@13 one@13.5');
   });
 
+  it('does not repeat a number that was committed when the music paused', () => {
+    const context = startCountdown();
+    jest.advanceTimersByTime(2980);
+
+    context.playback.pause();
+    jest.advanceTimersByTime(10_000);
+    context.playback.play();
+    jest.advanceTimersByTime(2000);
+
+    expect(formatPlayedCues(context)).toBe('four@2 three@2.5 two@3 one@13.5');
+  });
+
+  it('repeats a count when playback returns to a track', () => {
+    const context = startCountdown({ tracks: [createGridTrack(), createGridTrack()] });
+    jest.advanceTimersByTime(2199);
+    context.playback.skipToNext();
+    jest.advanceTimersByTime(800);
+
+    context.playback.skipToPrevious();
+    jest.advanceTimersByTime(2200);
+
+    expect(formatPlayedCues(context)).toBe('four@2 four@5');
+  });
+
   it('counts across a gapless track change', () => {
     const tracks = [createGridTrack(), createGridTrack({ blockStartsMs: [1000, 17_000] })];
     const context = startCountdown({ tracks });

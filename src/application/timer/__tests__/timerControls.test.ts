@@ -101,6 +101,16 @@ describe('startTimer', () => {
 });
 
 describe('timer commands', () => {
+  it('does not repeat a cue that was committed when its phase was skipped to', () => {
+    const context = createRunningTimer();
+    jest.advanceTimersByTime(20_480);
+
+    skipTimerPhase(context);
+    jest.advanceTimersByTime(2000);
+
+    expect(formatPlayedCues(context)).toBe('go@0.5 rest@20.5');
+  });
+
   it('delays the remaining cues by the length of a pause', () => {
     const context = createRunningTimer();
     jest.advanceTimersByTime(10_500);

@@ -1,4 +1,9 @@
-import { addPositionReport, applyRateChange, estimatePosition } from '@/domain/cues/positionFilter';
+import {
+  addPositionReport,
+  applyRateChange,
+  estimatePosition,
+  isBackwardSeek,
+} from '@/domain/cues/positionFilter';
 
 const FIRST_REPORT = { positionMs: 15, timestampMs: 0, playbackRate: 1 };
 
@@ -44,6 +49,18 @@ describe('addPositionReport', () => {
     }
 
     expect(estimatePosition(history).positionMs).toBeCloseTo(600_060, 0);
+  });
+});
+
+describe('isBackwardSeek', () => {
+  it.each([
+    ['a correction of 300 ms', 715, false],
+    ['a seek to a position after the last report', 100, true],
+    ['a forward seek', 30_000, false],
+  ])('classifies %s', (_description, positionMs, expected) => {
+    const report = { positionMs, timestampMs: 1000, playbackRate: 1 };
+
+    expect(isBackwardSeek([FIRST_REPORT], [report])).toBe(expected);
   });
 });
 
