@@ -1,7 +1,7 @@
 import { createWavFile } from './support/audioFiles';
 import { expect, test } from './support/fixtures';
 
-test.describe('during a class', () => {
+test.describe('during playback', () => {
   test.beforeEach(async ({ app }) => {
     await app.loadDemoLibrary();
     await app.press('Play Monday Step');
@@ -98,7 +98,7 @@ test.describe('during a class', () => {
     await expect.poll(app.readAudio).toMatchObject({ paused: false, playbackRate: 1.05 });
   });
 
-  test('the current pace applies to the rest of the class', async ({ app }) => {
+  test('the current BPM applies to the remaining entries', async ({ app }) => {
     await app.press('Tempo options');
     await app.press('Apply this pace to the rest of the class');
     await app.press('Queue');
@@ -154,7 +154,7 @@ test.describe('during a class', () => {
   });
 });
 
-test.describe('a class of two short tracks', () => {
+test.describe('a playlist of two short tracks', () => {
   test.beforeEach(async ({ app }) => {
     await app.createPlaylist('Split mix', [
       createWavFile('Part 1', { durationMs: 6000 }),
@@ -178,7 +178,7 @@ test.describe('a class of two short tracks', () => {
     expect(await app.readAudio()).toMatchObject({ paused: false, playbackRate: 0.99 });
   });
 
-  test('the class ends after the last track', async ({ app }) => {
+  test('the session ends after the last track', async ({ app }) => {
     await expect(app.getText('Finished')).toBeVisible({ timeout: 30_000 });
 
     expect(await app.readAudio()).toBeNull();

@@ -39,7 +39,7 @@ test.describe('a playlist of three tracks', () => {
     await expect(app.getRows('entry-row')).toHaveText([/^1 Warm-up/, /^2 Peak/, /^3 Cool-down/]);
   });
 
-  test('class pace previews each percentage and flags the track that cannot reach it', async ({
+  test('a target BPM previews each percentage and flags the track that cannot reach it', async ({
     app,
     page,
   }) => {
@@ -53,7 +53,7 @@ test.describe('a playlist of three tracks', () => {
     ]);
   });
 
-  test('class pace applies to the selected entries, and undo restores them', async ({ app }) => {
+  test('a target BPM applies to the selected entries, and undo restores them', async ({ app }) => {
     await app.press('Set class pace');
     await app.press('Step 118–128', 'checkbox');
     await app.press(/^3 Cool-down/, 'checkbox');

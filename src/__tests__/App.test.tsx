@@ -29,7 +29,7 @@ describe('Player', () => {
     return application;
   }
 
-  it('updates the remaining time of the track and the class with the tempo, before any event', async () => {
+  it('updates the remaining time of the track and the session with the tempo, before any event', async () => {
     const { playback } = await openPlayer();
 
     act(() => void playback.setTempoPercent(20));

@@ -1,6 +1,6 @@
 import { act, render } from '@testing-library/react-native';
 import { App } from '@/App';
-import { CLASS_RECORDS } from '@/application/__tests__/classRecords';
+import { LIBRARY_RECORDS } from '@/application/__tests__/libraryRecords';
 import { createTestApplication } from '@/application/__tests__/createTestContext';
 import { addOnAdSlot } from '@/components/addOnAdSlot';
 
@@ -17,7 +17,7 @@ export function advanceTime(durationMs = 10) {
 export async function renderApp({ adSlot = addOnAdSlot, ...options } = {}) {
   jest.useFakeTimers();
   jest.clearAllTimers();
-  const application = createTestApplication({ ...CLASS_RECORDS, ...options });
+  const application = createTestApplication({ ...LIBRARY_RECORDS, ...options });
   render(<App application={application} adSlot={adSlot} />);
   await advanceTime();
   return application;

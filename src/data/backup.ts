@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import { COLLECTION_NAMES, type Records } from '@/domain/records';
-import { createFailure, createSuccess, type Result } from '@/domain/result';
 import { DEFAULT_SETTINGS } from '@/domain/settings/settings';
 import type { BackupFile } from '@/services/backup-file/BackupFile';
 import type { KeyValueStorage } from '@/services/key-value-storage/KeyValueStorage';
+import { parseJson } from './json';
 import { BACKUP_REVISION_KEY, createRecordKey, FORMAT_VERSION, TOMBSTONE } from './storageKeys';
 
 const versionSchema = z.object({ formatVersion: z.int() });
@@ -14,18 +14,26 @@ export type Backup = z.infer<typeof backupSchema>;
 
 export const EMPTY_BACKUP: Backup = { revision: 0, records: {} };
 
-export function readBackup(file: BackupFile): Result<Backup, 'unreadable' | 'newerFormat'> {
-  try {
-    const json = file.readText();
-    if (json === null) return createSuccess(EMPTY_BACKUP);
+type BackupFileContent =
+  | { status: 'valid'; backup: Backup }
+  | { status: 'invalid'; text: string }
+  | { status: 'unreadable' | 'newerFormat' };
 
-    const content: unknown = JSON.parse(json);
-    if (versionSchema.parse(content).formatVersion > FORMAT_VERSION) {
-      return createFailure('newerFormat');
-    }
-    return createSuccess(backupSchema.parse(content));
+function parseBackup(text: string): BackupFileContent {
+  const content = parseJson(text);
+  const version = versionSchema.safeParse(content).data?.formatVersion ?? 0;
+  if (version > FORMAT_VERSION) return { status: 'newerFormat' };
+
+  const backup = backupSchema.safeParse(content).data;
+  return backup === undefined ? { status: 'invalid', text } : { status: 'valid', backup };
+}
+
+export function readBackup(file: BackupFile): BackupFileContent {
+  try {
+    const text = file.readText();
+    return text === null ? { status: 'valid', backup: EMPTY_BACKUP } : parseBackup(text);
   } catch {
-    return createFailure('unreadable');
+    return { status: 'unreadable' };
   }
 }
 
@@ -40,7 +48,7 @@ export function readStoredRevision(storage: KeyValueStorage): number {
 export function writeBackup(file: BackupFile, storage: KeyValueStorage, records: Records): void {
   const revision = readStoredRevision(storage) + 1;
   const { settings, entitlementCache } = records;
-  const recordsByKey: Backup['records'] = { entitlementCache };
+  const recordsByKey: Backup['records'] = entitlementCache === null ? {} : { entitlementCache };
   // The defaults are not stored, so a copy of them would be taken for a lost record.
   if (settings !== DEFAULT_SETTINGS) recordsByKey.settings = settings;
   for (const name of COLLECTION_NAMES) {

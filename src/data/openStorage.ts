@@ -19,6 +19,8 @@ type OpenedStorage = {
   restoredRecordCount: number;
   /** Records that failed validation and have no valid copy in the backup. */
   invalidRecordCount: number;
+  /** `records` is complete, but a repair could not be written. */
+  hasPendingRepairs: boolean;
   /** False if the backup could not be read and may be the only copy of the records. */
   canReplaceBackup: boolean;
 };
@@ -35,34 +37,32 @@ function writeRepairs(
     }
     storage.setString(key, restoredJson ?? TOMBSTONE);
   }
-  storage.setString(
-    BACKUP_REVISION_KEY,
-    String(Math.max(backupRevision, readStoredRevision(storage))),
-  );
+  const revision = Math.max(backupRevision, readStoredRevision(storage));
+  storage.setString(BACKUP_REVISION_KEY, String(revision));
   storage.setString(FORMAT_VERSION_KEY, String(FORMAT_VERSION));
 }
 
 /** Reads and repairs the stored records. Writes nothing if a newer release has written them. */
 export function openStorage(services: StorageServices): Result<OpenedStorage, 'newerFormat'> {
   const storedVersion = Number(services.keyValueStorage.getString(FORMAT_VERSION_KEY));
-  const backupResult = readBackup(services.backupFile);
-  if (
-    storedVersion > FORMAT_VERSION ||
-    (!backupResult.ok && backupResult.error === 'newerFormat')
-  ) {
+  const backupFile = readBackup(services.backupFile);
+  if (storedVersion > FORMAT_VERSION || backupFile.status === 'newerFormat')
     return createFailure('newerFormat');
-  }
 
-  const backup = backupResult.ok ? backupResult.value : EMPTY_BACKUP;
+  const isStorageEmpty = Number.isNaN(storedVersion);
+  const backup = backupFile.status === 'valid' ? backupFile.backup : EMPTY_BACKUP;
   const { records, repairs } = readRecords(services.keyValueStorage, backup);
-  // After a failed write the records are still complete in memory, and the next start repairs again.
-  attemptWrite(() => writeRepairs(services, repairs, backup.revision));
+  if (isStorageEmpty && backupFile.status === 'invalid') {
+    repairs.push({ key: 'backup', invalidJson: backupFile.text, restoredJson: undefined });
+  }
+  const repairResult = attemptWrite(() => writeRepairs(services, repairs, backup.revision));
 
   const restoredRecordCount = repairs.filter((repair) => repair.restoredJson !== undefined).length;
   return createSuccess({
     records,
     restoredRecordCount,
     invalidRecordCount: repairs.length - restoredRecordCount,
-    canReplaceBackup: backupResult.ok || storedVersion === FORMAT_VERSION,
+    hasPendingRepairs: !repairResult.ok && repairs.length > 0,
+    canReplaceBackup: !isStorageEmpty || backupFile.status !== 'unreadable',
   });
 }

@@ -39,13 +39,19 @@ export function readRecords(
     const stored = schema.safeParse(parseJson(json));
     if (stored.success && !isOutdated) return stored.data;
 
-    const restoredRecord = schema.safeParse(backup.records[key]).data;
-    const restoredJson = restoredRecord === undefined ? undefined : JSON.stringify(restoredRecord);
-    const invalidJson = stored.success || json === TOMBSTONE ? undefined : json;
-    if (invalidJson !== undefined || restoredJson !== undefined) {
-      repairs.push({ key, invalidJson, restoredJson });
+    const backupJson = key in backup.records ? JSON.stringify(backup.records[key]) : undefined;
+    const restored = schema.safeParse(backup.records[key]);
+    const invalidStoredJson = stored.success || json === TOMBSTONE ? undefined : json;
+    const invalidJson = invalidStoredJson ?? (restored.success ? undefined : backupJson);
+    const record = restored.data ?? stored.data;
+    if (invalidJson !== undefined || record !== undefined) {
+      repairs.push({
+        key,
+        invalidJson,
+        restoredJson: record === undefined ? undefined : JSON.stringify(record),
+      });
     }
-    return restoredRecord;
+    return record;
   }
 
   function readCollection<Name extends CollectionName>(

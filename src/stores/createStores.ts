@@ -1,6 +1,7 @@
-import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { StoreApi } from 'zustand/vanilla';
 import { IDLE_PLAYBACK_SESSION, type PlaybackSession } from '@/domain/playback/playbackSession';
 import { EMPTY_RECORDS, type Records } from '@/domain/records';
+import { createStateStore } from './createStateStore';
 import { INITIAL_IMPORT_STATE, type ImportState } from './importState';
 import { INITIAL_PURCHASE_STATE, type PurchaseState } from './purchaseState';
 import { INITIAL_STORAGE_STATUS, type StorageStatus } from './storageStatus';
@@ -22,10 +23,6 @@ export type StoreStates = {
 };
 
 export type Stores = { [Name in keyof StoreStates]: StoreApi<StoreStates[Name]> };
-
-function createStateStore<State>(initialState: NoInfer<State>): StoreApi<State> {
-  return createStore<State>(() => initialState);
-}
 
 export function createStores(): Stores {
   return {

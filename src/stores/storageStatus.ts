@@ -1,6 +1,7 @@
 export type StorageStatus = {
   /** A newer release wrote the stored data, so this one neither reads nor writes it. */
   hasNewerFormat: boolean;
+  hasPendingRepairs: boolean;
   canReplaceBackup: boolean;
   /** Counted at start, and reset when the user dismisses the report. */
   restoredRecordCount: number;
@@ -11,6 +12,7 @@ export type StorageStatus = {
 
 export const INITIAL_STORAGE_STATUS: StorageStatus = {
   hasNewerFormat: false,
+  hasPendingRepairs: false,
   canReplaceBackup: false,
   restoredRecordCount: 0,
   invalidRecordCount: 0,

@@ -64,7 +64,7 @@ export function applyTargetBpm(
   );
   const changes = resolveEntries(entries, tracks).flatMap(({ entry, track }) => {
     const match = matchTargetBpm(track, targetBpm);
-    return match.ok ? [{ id: entry.id, tempoPercent: match.value.tempoPercent }] : [];
+    return match.ok ? [{ entry, id: entry.id, tempoPercent: match.value.tempoPercent }] : [];
   });
 
   const result = setEntryTempos(context, playlistId, changes);
@@ -72,7 +72,12 @@ export function applyTargetBpm(
   return createSuccess({
     matchedCount: changes.length,
     skippedCount: entries.length - changes.length,
-    undo: () => setEntryTempos(context, playlistId, entries),
+    undo: () =>
+      setEntryTempos(
+        context,
+        playlistId,
+        changes.map(({ entry }) => entry),
+      ),
   });
 }
 

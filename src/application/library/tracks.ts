@@ -1,10 +1,18 @@
 import type { AppContext } from '@/application/AppContext';
 import { addJournalEntry, settleJournalEntry } from '@/application/storage/fileJournal';
 import { deleteRecord, updateRecord, type WriteResult } from '@/application/storage/saveRecords';
+import { setTrackAvailability } from '@/application/storage/setTrackAvailability';
 import { createFailure } from '@/domain/result';
+import type { Track } from '@/domain/tracks/track';
 
 export function toggleTrackFavourite(context: AppContext, trackId: string): WriteResult {
   return updateRecord(context, 'tracks', trackId, ({ favourite }) => ({ favourite: !favourite }));
+}
+
+function commitDeletion(context: AppContext, { id, fileUri, artworkUri }: Track): WriteResult {
+  const paths = [fileUri, artworkUri].filter((path) => path !== null);
+  const journalResult = addJournalEntry(context, id, paths);
+  return journalResult.ok ? deleteRecord(context, 'tracks', id) : journalResult;
 }
 
 /**
@@ -15,11 +23,13 @@ export async function deleteTrack(context: AppContext, trackId: string): Promise
   const track = context.stores.records.getState().tracks.get(trackId);
   if (track === undefined) return createFailure('recordNotFound');
 
-  const paths = [track.fileUri, track.artworkUri].filter((path) => path !== null);
-  const journalResult = addJournalEntry(context, trackId, paths);
-  if (!journalResult.ok) return journalResult;
-
-  const result = deleteRecord(context, 'tracks', trackId);
+  let result = commitDeletion(context, track);
+  if (!result.ok) {
+    // On a full disk, the audio file holds the space that the writes need.
+    await Promise.allSettled([context.services.fileStorage.deleteFile(track.fileUri)]);
+    result = commitDeletion(context, track);
+    if (!result.ok) setTrackAvailability(context, trackId, false);
+  }
   await settleJournalEntry(context, trackId);
   return result;
 }

@@ -38,14 +38,17 @@ export function startCheckpoints(context: AppContext): void {
     }
     if (playlistId === null) return;
 
-    const checkpoint = records.getState().playbackCheckpoint;
-    const positionMs = Math.round(position.positionMs);
+    const { playbackCheckpoint: checkpoint, playlists } = records.getState();
+    // An entry that was removed while it played cannot be restored, so its successor is stored.
+    const isRemoved = !playlists.get(playlistId)?.entries.some(({ id }) => id === entry.id);
+    const entryId = (isRemoved ? (queue[queueIndex + 1] ?? entry) : entry).id;
+    const positionMs = isRemoved ? 0 : Math.round(position.positionMs);
     const isCheckpointCurrent =
       state === previous.state &&
-      checkpoint?.entryId === entry.id &&
+      checkpoint?.entryId === entryId &&
       Math.abs(positionMs - checkpoint.positionMs) < CHECKPOINT_INTERVAL_MS;
     if (!isCheckpointCurrent) {
-      saveSingleton(context, 'playbackCheckpoint', { playlistId, entryId: entry.id, positionMs });
+      saveSingleton(context, 'playbackCheckpoint', { playlistId, entryId, positionMs });
     }
   });
 }

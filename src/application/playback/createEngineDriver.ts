@@ -15,8 +15,6 @@ export type EngineDriver = {
   findEntryId: (itemKey: string) => string | undefined;
   /** Records that the engine reported `itemKey` as its current item. */
   confirmCurrentItem: (itemKey: string) => void;
-  /** False between `loadEntry` and the engine's first report on that item. */
-  isCurrentItemConfirmed: () => boolean;
   seekTo: (positionMs: number) => void;
   play: () => void;
   pause: () => void;
@@ -32,7 +30,6 @@ export function createEngineDriver(
   const itemsByKey = new Map<string, LoadedItem>();
   let currentItem: LoadedItem | undefined;
   let nextItem: LoadedItem | undefined;
-  let confirmedItem: LoadedItem | undefined;
   let itemCount = 0;
 
   function sendCommand(command: Promise<void>, onFailure?: () => void): void {
@@ -109,13 +106,12 @@ export function createEngineDriver(
     },
     findEntryId: (itemKey) => itemsByKey.get(itemKey)?.entryId,
     confirmCurrentItem: (itemKey) => {
-      confirmedItem = itemsByKey.get(itemKey);
+      const confirmedItem = itemsByKey.get(itemKey);
       if (confirmedItem === undefined || confirmedItem === currentItem) return;
       clearItems();
       currentItem = confirmedItem;
       itemsByKey.set(itemKey, currentItem);
     },
-    isCurrentItemConfirmed: () => currentItem !== undefined && currentItem === confirmedItem,
     seekTo: (positionMs) => {
       if (currentItem !== undefined) sendCommand(engine.seekTo(currentItem.key, positionMs));
     },

@@ -3,8 +3,9 @@ import type { TempoResult } from '@/application/library/tempo';
 import { isOfflineVerificationRequired } from '@/application/purchases/access';
 import { createFailure, SUCCESS, type Result } from '@/domain/result';
 import type { RemoteCommand } from '@/services/playback-engine/PlaybackEngine';
+import { createFailureHandler } from './createFailureHandler';
 import { createQueuePlayer } from './createQueuePlayer';
-import { handleEngineStatus, handleItemFailure } from './engineEvents';
+import { handleEngineStatus } from './handleEngineStatus';
 import { retryFailedTracks } from './retryFailedTracks';
 import {
   getAdjacentEntry,
@@ -62,6 +63,7 @@ function executeRemoteCommand(controller: PlaybackController, command: RemoteCom
 export function createPlaybackController(context: AppContext): PlaybackController {
   const { playback, records, storageStatus } = context.stores;
   const player = createQueuePlayer(context);
+  const handleItemFailure = createFailureHandler(context, player);
 
   function loadRequest(
     request: PlaybackRequest,
@@ -122,11 +124,11 @@ export function createPlaybackController(context: AppContext): PlaybackControlle
       case 'status':
         return handleEngineStatus(context, player, event.status);
       case 'itemFailed':
-        return handleItemFailure(context, player, event.itemKey);
+        return handleItemFailure(event.itemKey);
       case 'interruption':
         return player.pause();
       case 'remoteCommand':
-        // A car or a speaker can send Play when it connects, which must not restart a finished class.
+        // A car or a speaker can send Play when it connects, which must not restart an ended session.
         if (playback.getState().state !== 'ended') executeRemoteCommand(controller, event.command);
     }
   });

@@ -31,8 +31,8 @@ export type QueuePlayer = {
   advanceQueue: () => void;
   /** Applies library edits to the queue and the engine. Idempotent. */
   reconcileSession: () => void;
-  /** Unloads the engine and keeps the session paused at its position. */
-  suspendSession: () => void;
+  /** Reports an engine failure and pauses, by default at the current position. Play reloads. */
+  suspendSession: (at?: { queueIndex: number; positionMs: number }) => void;
   seekTo: (positionMs: number) => void;
   play: () => void;
   pause: () => void;
@@ -42,10 +42,7 @@ export type QueuePlayer = {
 
 export function createQueuePlayer(context: AppContext): QueuePlayer {
   const { playback, records, storageStatus } = context.stores;
-  const driver = createEngineDriver(context, () => {
-    suspendSession();
-    showToast(context, { message: i18n.t('playback.startFailed') });
-  });
+  const driver = createEngineDriver(context, suspendSession);
   /** The last request. The session's state follows it only when the engine has confirmed it. */
   let isPlayRequested = false;
 
@@ -77,8 +74,12 @@ export function createQueuePlayer(context: AppContext): QueuePlayer {
     playback.setState(session);
   }
 
-  function suspendSession(): void {
-    unloadEngine({ state: 'paused', position: createStationarySnapshot(getPositionMs(context)) });
+  function suspendSession({
+    queueIndex = playback.getState().queueIndex,
+    positionMs = getPositionMs(context),
+  } = {}): void {
+    unloadEngine({ state: 'paused', queueIndex, position: createStationarySnapshot(positionMs) });
+    showToast(context, { message: i18n.t('playback.startFailed') });
   }
 
   function stop(): void {
@@ -124,8 +125,10 @@ export function createQueuePlayer(context: AppContext): QueuePlayer {
     playback.setState(reconcileQueue(session, entries));
 
     const currentEntry = getCurrentEntry(context);
-    if (currentEntry === undefined) advanceQueue();
-    else driver.synchronizeItems(currentEntry, getAdjacentEntry(context, 1));
+    if (currentEntry !== undefined)
+      driver.synchronizeItems(currentEntry, getAdjacentEntry(context, 1));
+    else if (session.state === 'ended') endSession();
+    else advanceQueue();
   }
 
   function reloadCurrentEntry(options: LoadOptions): void {
@@ -143,16 +146,15 @@ export function createQueuePlayer(context: AppContext): QueuePlayer {
   }
 
   function play(): void {
-    const { state, queue } = playback.getState();
-    if (state === 'ended') {
-      loadEntry(queue[0]!.id, { shouldPlay: true });
-      void retryFailedTracks(context);
-    } else if (driver.hasCurrentItem()) {
+    if (driver.hasCurrentItem()) {
       isPlayRequested = true;
       driver.play();
-    } else {
-      reloadCurrentEntry({ positionMs: getPositionMs(context), shouldPlay: true });
+      return;
     }
+    const { state, queue } = playback.getState();
+    if (state === 'ended') loadEntry(queue[0]!.id, { shouldPlay: true });
+    else reloadCurrentEntry({ positionMs: getPositionMs(context), shouldPlay: true });
+    void retryFailedTracks(context);
   }
 
   function pause(): void {

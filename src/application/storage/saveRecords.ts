@@ -10,18 +10,15 @@ import type {
 } from '@/domain/records';
 import { createFailure, SUCCESS, type Result } from '@/domain/result';
 import type { Settings } from '@/domain/settings/settings';
+import { prepareWrite } from './prepareWrite';
 
 export type WriteError = 'writeFailed' | 'recordNotFound';
 export type WriteResult = Result<undefined, WriteError>;
 
 /** Writes `value` as JSON. Null is the tombstone of a deleted record. */
-export function writeValue(
-  { services, stores }: AppContext,
-  key: string,
-  value: unknown,
-): WriteResult {
-  if (stores.storageStatus.getState().hasNewerFormat) return createFailure('writeFailed');
-  return attemptWrite(() => services.keyValueStorage.setString(key, JSON.stringify(value)));
+export function writeValue(context: AppContext, key: string, value: unknown): WriteResult {
+  if (!prepareWrite(context)) return createFailure('writeFailed');
+  return attemptWrite(() => context.services.keyValueStorage.setString(key, JSON.stringify(value)));
 }
 
 function getCollection<Name extends CollectionName>(

@@ -2,7 +2,7 @@ import type { PlaybackSession } from './playbackSession';
 
 /**
  * Returns `'continue'` for a request for what is already loaded, and `'confirm'` for one that would
- * replace audible music or a paused class from another source.
+ * replace audible music or a paused playlist from another source.
  */
 export function classifyPlaybackRequest(
   { state, playlistId, queue, queueIndex }: PlaybackSession,

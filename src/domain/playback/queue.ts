@@ -8,7 +8,7 @@ type QueueCursor = Pick<PlaybackSession, 'queue' | 'queueIndex'>;
 
 /**
  * Returns the queue for the edited `entries`, with the same entry current. If the edit removed the
- * current entry, it stays in the queue before its first remaining successor, so that it can finish.
+ * current entry, it stays in the queue after as many entries as remain of its predecessors.
  */
 export function reconcileQueue(
   { queue, queueIndex }: QueueCursor,
@@ -24,10 +24,8 @@ export function reconcileQueue(
   const currentIndex = entries.findIndex(({ id }) => id === currentEntry.id);
   if (currentIndex !== -1) return { queue: entries, queueIndex: currentIndex };
 
-  const indexByEntryId = new Map(entries.map(({ id }, index) => [id, index]));
-  const successor = queue.slice(queueIndex + 1).find(({ id }) => indexByEntryId.has(id));
-  const insertionIndex =
-    successor === undefined ? entries.length : indexByEntryId.get(successor.id)!;
+  const entryIds = new Set(entries.map(({ id }) => id));
+  const insertionIndex = queue.slice(0, queueIndex).filter(({ id }) => entryIds.has(id)).length;
   return { queue: insertItem(entries, insertionIndex, currentEntry), queueIndex: insertionIndex };
 }
 

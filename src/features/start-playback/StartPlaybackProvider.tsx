@@ -16,7 +16,7 @@ import { classifyPlaybackRequest } from '@/domain/playback/classifyPlaybackReque
 import { useApplication } from '@/hooks/useApplication';
 
 type PlaybackStarter = {
-  /** Asks first if the request would replace a class. */
+  /** Asks first if the request would replace a session from another source. */
   requestPlayback: (request: PlaybackRequest, options?: { opensPlayer: boolean }) => void;
   restorePlayback: () => void;
 };

@@ -1,9 +1,9 @@
 import {
-  CLASS_RECORDS,
+  LIBRARY_RECORDS,
   getPlaylist,
   listEntryIds,
   listTempoPercents,
-} from '@/application/__tests__/classRecords';
+} from '@/application/__tests__/libraryRecords';
 import { createTestContext } from '@/application/__tests__/createTestContext';
 import { addTracksToPlaylist, removePlaylistEntry } from '@/application/library/playlistEntries';
 import { createPlaylist, duplicatePlaylist, renamePlaylist } from '@/application/library/playlists';
@@ -15,7 +15,7 @@ import { createPlaylistRecord } from '@/domain/__tests__/recordFactories';
 let context;
 
 beforeEach(() => {
-  context = createTestContext(CLASS_RECORDS);
+  context = createTestContext(LIBRARY_RECORDS);
 });
 
 describe('the free tier', () => {

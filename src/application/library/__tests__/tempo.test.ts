@@ -1,4 +1,4 @@
-import { CLASS_RECORDS, listTempoPercents } from '@/application/__tests__/classRecords';
+import { LIBRARY_RECORDS, listTempoPercents } from '@/application/__tests__/libraryRecords';
 import { createTestContext } from '@/application/__tests__/createTestContext';
 import {
   applyTargetBpm,
@@ -12,7 +12,7 @@ const ENTRY_IDS = ['a1', 'b1', 'a2', 'c1'];
 
 describe('setEntryTempos', () => {
   it('leaves the other entries of the same track unchanged', () => {
-    const context = createTestContext(CLASS_RECORDS);
+    const context = createTestContext(LIBRARY_RECORDS);
 
     setEntryTempos(context, 'step', [{ id: 'a1', tempoPercent: 9 }]);
 
@@ -25,7 +25,7 @@ describe('setEntryTempos', () => {
 
 describe('applyTargetBpm', () => {
   it('changes only the selected entries', () => {
-    const context = createTestContext(CLASS_RECORDS);
+    const context = createTestContext(LIBRARY_RECORDS);
 
     applyTargetBpm(context, 'step', ['a1', 'a2'], 140);
 
@@ -33,7 +33,7 @@ describe('applyTargetBpm', () => {
   });
 
   it('counts and skips an entry that cannot reach the target', () => {
-    const context = createTestContext(CLASS_RECORDS);
+    const context = createTestContext(LIBRARY_RECORDS);
     setTappedBpm(context, 'b', 104);
 
     const result = applyTargetBpm(context, 'step', ENTRY_IDS, 140);
@@ -42,8 +42,19 @@ describe('applyTargetBpm', () => {
     expect(listTempoPercents(context)).toEqual([9, 20, 9, 9]);
   });
 
+  it('keeps a later edit of a skipped entry on undo', () => {
+    const context = createTestContext(LIBRARY_RECORDS);
+    setTappedBpm(context, 'b', 104);
+    const { undo } = applyTargetBpm(context, 'step', ENTRY_IDS, 140).value;
+    setEntryTempos(context, 'step', [{ id: 'b1', tempoPercent: 7 }]);
+
+    undo();
+
+    expect(listTempoPercents(context)).toEqual([0, 7, -10, 0]);
+  });
+
   it('restores each previous tempo on undo', () => {
-    const context = createTestContext(CLASS_RECORDS);
+    const context = createTestContext(LIBRARY_RECORDS);
 
     applyTargetBpm(context, 'step', ENTRY_IDS, 140).value.undo();
 
@@ -82,7 +93,7 @@ describe('the tempo lock after a restart', () => {
     ['applyTargetBpm', (context) => applyTargetBpm(context, 'step', ENTRY_IDS, 140)],
     ['setTappedBpm', (context) => setTappedBpm(context, 'a', 100)],
   ])('blocks %s', (_, runOperation) => {
-    const { services } = createTestContext({ ...CLASS_RECORDS, settings: { tempoLocked: true } });
+    const { services } = createTestContext({ ...LIBRARY_RECORDS, settings: { tempoLocked: true } });
     const context = createTestContext({ services });
     const previousRecords = context.stores.records.getState();
 

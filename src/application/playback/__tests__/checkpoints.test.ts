@@ -1,8 +1,8 @@
 import { createFakePlaybackEngine } from '@dev/fakePlaybackEngine';
-import { getPlaylist } from '@/application/__tests__/classRecords';
+import { getPlaylist } from '@/application/__tests__/libraryRecords';
 import { createApplication } from '@/application/createApplication';
 import { getResumeOffer } from '@/application/playback/checkpoints';
-import { advanceTime, startClass } from './playbackFixture';
+import { advanceTime, startPlaylist } from './playbackFixture';
 
 beforeEach(() => jest.useFakeTimers({ now: 1_000_000 }));
 afterEach(() => jest.clearAllTimers());
@@ -17,7 +17,7 @@ function restartAfterKill({ services }) {
 
 describe('after a kill', () => {
   it('the session is idle and offers the interrupted entry', async () => {
-    const application = restartAfterKill(await startClass({ entryId: 'b1' }));
+    const application = restartAfterKill(await startPlaylist({ entryId: 'b1' }));
 
     expect(application.stores.playback.getState().state).toBe('idle');
     expect(getResumeOffer(application)).toMatchObject({
@@ -29,7 +29,7 @@ describe('after a kill', () => {
   it.each([2990, 20_500, 41_990])(
     'restores paused within 5 s after %d ms at +30%%',
     async (elapsedMs) => {
-      const fixture = await startClass();
+      const fixture = await startPlaylist();
       fixture.playback.setTempoPercent(30);
       await advanceTime(elapsedMs);
       const { playback, services } = restartAfterKill(fixture);
@@ -43,9 +43,9 @@ describe('after a kill', () => {
   );
 
   it.each(['skipToNext', 'stop'])(
-    'there is no offer if %s had finished the class',
+    'there is no offer if %s had finished the session',
     async (command) => {
-      const fixture = await startClass({ entryId: 'c1' });
+      const fixture = await startPlaylist({ entryId: 'c1' });
 
       fixture.playback[command]();
 
@@ -56,7 +56,7 @@ describe('after a kill', () => {
 
 describe('play history', () => {
   it('sets lastPlayedAt on the playlist and on the audible track only', async () => {
-    const fixture = await startClass();
+    const fixture = await startPlaylist();
 
     const { tracks } = fixture.stores.records.getState();
     const times = [getPlaylist(fixture), tracks.get('a'), tracks.get('b')].map(
@@ -67,8 +67,8 @@ describe('play history', () => {
 });
 
 describe('a full disk', () => {
-  it('does not stop the class', async () => {
-    const { services, getSession } = await startClass();
+  it('does not stop the session', async () => {
+    const { services, getSession } = await startPlaylist();
     services.keyValueStorage.setWritesFailing(true);
 
     await advanceTime(115_000);

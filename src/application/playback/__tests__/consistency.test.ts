@@ -9,7 +9,7 @@ import {
 import { setEntryTempos } from '@/application/library/tempo';
 import { deleteTrack } from '@/application/library/tracks';
 import { getAdjacentEntry, getCurrentEntry, getPositionMs } from '@/application/playback/selectors';
-import { advanceTime, startClass } from './playbackFixture';
+import { advanceTime, startPlaylist } from './playbackFixture';
 
 /** Each event can cause a command, whose confirmation is delayed again. */
 const MAX_EVENT_CHAIN_LENGTH = 6;
@@ -81,7 +81,7 @@ it('the session and the engine agree after any commands and edits, with delayed 
     async (steps, eventDelayMs) => {
       jest.clearAllTimers();
       const clock = createFakeClock();
-      const fixture = await startClass({
+      const fixture = await startPlaylist({
         services: { clock, playbackEngine: createFakePlaybackEngine(clock, eventDelayMs) },
       });
 

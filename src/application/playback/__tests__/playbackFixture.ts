@@ -1,4 +1,4 @@
-import { CLASS_RECORDS } from '@/application/__tests__/classRecords';
+import { LIBRARY_RECORDS } from '@/application/__tests__/libraryRecords';
 import { createTestApplication } from '@/application/__tests__/createTestContext';
 import { getCurrentEntry } from '@/application/playback/selectors';
 
@@ -6,9 +6,13 @@ export function advanceTime(durationMs = 10) {
   return jest.advanceTimersByTimeAsync(durationMs);
 }
 
-/** Requires fake timers. Plays playlist "step" of `CLASS_RECORDS` from `entryId`. */
-export async function startClass({ entryId = 'a1', unplayableTrackIds = [], services = {} } = {}) {
-  const application = createTestApplication({ ...CLASS_RECORDS, services });
+/** Requires fake timers. Plays playlist "step" of `LIBRARY_RECORDS` from `entryId`. */
+export async function startPlaylist({
+  entryId = 'a1',
+  unplayableTrackIds = [],
+  services = {},
+} = {}) {
+  const application = createTestApplication({ ...LIBRARY_RECORDS, services });
   const engine = application.services.playbackEngine;
   unplayableTrackIds.forEach((id) =>
     engine.unplayableUris.add(`file:///documents/audio/${id}.mp3`),

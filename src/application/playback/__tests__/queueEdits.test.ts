@@ -6,14 +6,14 @@ import {
 import { setEntryTempos } from '@/application/library/tempo';
 import { deleteTrack } from '@/application/library/tracks';
 import { deleteRecord } from '@/application/storage/saveRecords';
-import { advanceTime, startClass } from './playbackFixture';
+import { advanceTime, startPlaylist } from './playbackFixture';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.clearAllTimers());
 
 describe('edits to the playing playlist', () => {
   it('keep the same entry loaded when another entry of its track moves across it', async () => {
-    const fixture = await startClass({ entryId: 'a2' });
+    const fixture = await startPlaylist({ entryId: 'a2' });
     const { key } = fixture.engine.getCurrentItem();
 
     movePlaylistEntry(fixture, 'step', 'a1', 'c1');
@@ -24,7 +24,7 @@ describe('edits to the playing playlist', () => {
   });
 
   it('replace the preloaded item after a move', async () => {
-    const fixture = await startClass();
+    const fixture = await startPlaylist();
 
     movePlaylistEntry(fixture, 'step', 'c1', 'b1');
 
@@ -32,7 +32,7 @@ describe('edits to the playing playlist', () => {
   });
 
   it('change the rate of the preloaded item', async () => {
-    const fixture = await startClass();
+    const fixture = await startPlaylist();
 
     setEntryTempos(fixture, 'step', [{ id: 'b1', tempoPercent: -5 }]);
 
@@ -40,7 +40,7 @@ describe('edits to the playing playlist', () => {
   });
 
   it('preload a track that is appended during the last entry', async () => {
-    const fixture = await startClass({ entryId: 'c1' });
+    const fixture = await startPlaylist({ entryId: 'c1' });
 
     addTracksToPlaylist(fixture, 'step', ['b']);
 
@@ -48,7 +48,7 @@ describe('edits to the playing playlist', () => {
   });
 
   it('stop playback when the playlist is deleted', async () => {
-    const fixture = await startClass();
+    const fixture = await startPlaylist();
 
     deleteRecord(fixture, 'playlists', 'step');
 
@@ -60,7 +60,7 @@ describe('an entry that is removed while it plays', () => {
   let fixture;
 
   beforeEach(async () => {
-    fixture = await startClass();
+    fixture = await startPlaylist();
     removePlaylistEntry(fixture, 'step', 'a1');
   });
 
@@ -76,6 +76,24 @@ describe('an entry that is removed while it plays', () => {
     expect(fixture.engine.getCurrentItem().playbackRate).toBe(1.06);
   });
 
+  it('keeps its index when its successor moves to the end', () => {
+    movePlaylistEntry(fixture, 'step', 'b1', 'c1');
+
+    expect(fixture.stores.playback.getState().queue.map(({ id }) => id)).toEqual([
+      'a1',
+      'a2',
+      'c1',
+      'b1',
+    ]);
+  });
+
+  it('is replaced by its successor in the checkpoint', () => {
+    expect(fixture.stores.records.getState().playbackCheckpoint).toMatchObject({
+      entryId: 'b1',
+      positionMs: 0,
+    });
+  });
+
   it('leaves the queue when it ends', async () => {
     await advanceTime(60_000);
 
@@ -89,7 +107,7 @@ describe('an entry that is removed while it plays', () => {
 
 describe('deleting the playing track', () => {
   it('skips to the next entry', async () => {
-    const fixture = await startClass({ entryId: 'a2' });
+    const fixture = await startPlaylist({ entryId: 'a2' });
 
     await deleteTrack(fixture, 'a');
     await advanceTime();
@@ -97,25 +115,35 @@ describe('deleting the playing track', () => {
     expect(fixture.getSession()).toEqual({ state: 'playing', entryId: 'c1' });
   });
 
-  it('ends the class on the last entry', async () => {
-    const fixture = await startClass({ entryId: 'c1' });
+  it('ends the session on the last entry', async () => {
+    const fixture = await startPlaylist({ entryId: 'c1' });
 
     await deleteTrack(fixture, 'c');
 
     expect([fixture.getSession().state, fixture.engine.getState()]).toEqual(['ended', 'idle']);
   });
+
+  it('does not load an appended track after the session has ended', async () => {
+    const fixture = await startPlaylist({ entryId: 'c1' });
+    fixture.playback.skipToNext();
+    addTracksToPlaylist(fixture, 'step', ['b']);
+
+    await deleteTrack(fixture, 'c');
+
+    expect(fixture.getSession().state).toBe('ended');
+  });
 });
 
 describe('unplayable files', () => {
   it('skips the current entry with a message', async () => {
-    const { getSession, getToastMessage } = await startClass({ unplayableTrackIds: ['a'] });
+    const { getSession, getToastMessage } = await startPlaylist({ unplayableTrackIds: ['a'] });
 
     expect(getSession()).toEqual({ state: 'playing', entryId: 'b1' });
     expect(getToastMessage()).toMatch(/^Skipped “Track A”/);
   });
 
   it('skips the next entry with a message at the boundary', async () => {
-    const { getSession, getToastMessage } = await startClass({ unplayableTrackIds: ['b'] });
+    const { getSession, getToastMessage } = await startPlaylist({ unplayableTrackIds: ['b'] });
 
     await advanceTime(60_000);
 
@@ -124,7 +152,7 @@ describe('unplayable files', () => {
   });
 
   it('stops with a message and does not loop when every file fails', async () => {
-    const { engine, getSession, getToastMessage } = await startClass({
+    const { engine, getSession, getToastMessage } = await startPlaylist({
       unplayableTrackIds: ['a', 'b', 'c'],
     });
     const loadItem = jest.spyOn(engine, 'loadItem');
@@ -137,7 +165,9 @@ describe('unplayable files', () => {
   });
 
   it('retries the failed files at the next start', async () => {
-    const { playback, engine, stores } = await startClass({ unplayableTrackIds: ['a', 'b', 'c'] });
+    const { playback, engine, stores } = await startPlaylist({
+      unplayableTrackIds: ['a', 'b', 'c'],
+    });
     engine.unplayableUris.clear();
 
     playback.startPlayback({ playlistId: 'step' });

@@ -1,6 +1,6 @@
 import { createFakeServices } from '@dev/createFakeServices';
 import { createFakeKeyValueStorage } from '@dev/fakeKeyValueStorage';
-import { CLASS_RECORDS, getPlaylist, listEntryIds } from '@/application/__tests__/classRecords';
+import { LIBRARY_RECORDS, getPlaylist, listEntryIds } from '@/application/__tests__/libraryRecords';
 import { createTestApplication } from '@/application/__tests__/createTestContext';
 import { copyStorage } from '@/application/__tests__/storageFaults';
 import { createApplication } from '@/application/createApplication';
@@ -46,14 +46,14 @@ function readValues(keyPrefix = '') {
 
 beforeEach(async () => {
   jest.useFakeTimers();
-  original = createTestApplication(CLASS_RECORDS);
+  original = createTestApplication(LIBRARY_RECORDS);
   storage = original.services.keyValueStorage;
   await jest.advanceTimersByTimeAsync(10);
 });
 
 describe.each([
   ['malformed JSON', '{"id":"b","tit'],
-  ['an invalid field', JSON.stringify({ ...CLASS_RECORDS.tracks[1], tempoPercent: 99 })],
+  ['an invalid field', JSON.stringify({ ...LIBRARY_RECORDS.tracks[1], tempoPercent: 99 })],
 ])('a track record with %s', (_, invalidJson) => {
   beforeEach(() => storage.setString('tracks/b', invalidJson));
 
@@ -83,7 +83,9 @@ describe.each([
 
     const application = await restartApplication();
 
-    expect(application.stores.records.getState().tracks.get('b')).toEqual(CLASS_RECORDS.tracks[1]);
+    expect(application.stores.records.getState().tracks.get('b')).toEqual(
+      LIBRARY_RECORDS.tracks[1],
+    );
     expect(getStatus(application)).toMatchObject({ restoredRecordCount: 1, invalidRecordCount: 0 });
   });
 });
@@ -131,6 +133,37 @@ describe('with a backup', () => {
     moveToBackground(original);
 
     expect(getPlaylist(await restartApplication({ keyValueStorage })).name).toBe('Renamed');
+  });
+
+  it.each([
+    ['a backup', moveToBackground, 'Renamed'],
+    ['an edit', (application) => renamePlaylist(application, 'step', 'Edited'), 'Edited'],
+  ])(
+    'a repair that failed on a full disk completes before %s',
+    async (_, runWrite, expectedName) => {
+      const { keyValueStorage } = copyStorage(original.services);
+      renamePlaylist(original, 'step', 'Renamed');
+      moveToBackground(original);
+      keyValueStorage.setWritesFailing(true);
+      const application = await restartApplication({ keyValueStorage });
+      keyValueStorage.setWritesFailing(false);
+
+      runWrite(application);
+
+      expect(getPlaylist(await restartApplication({ keyValueStorage })).name).toBe(expectedName);
+    },
+  );
+
+  it('a truncated backup of an empty storage is reported and preserved', async () => {
+    const { backupFile } = original.services;
+    const truncatedText = backupFile.readText().slice(0, -2);
+    backupFile.writeText(truncatedText);
+    storage.getAllKeys().forEach(storage.removeKey);
+
+    const application = await restartApplication();
+
+    expect(getStatus(application).invalidRecordCount).toBe(1);
+    expect(readValues('invalidRecord/backup/')).toEqual([truncatedText]);
   });
 
   it('a record that was deleted after the backup stays deleted', async () => {

@@ -1,4 +1,4 @@
-import { CLASS_RECORDS } from '@/application/__tests__/classRecords';
+import { LIBRARY_RECORDS } from '@/application/__tests__/libraryRecords';
 import { createTestContext } from '@/application/__tests__/createTestContext';
 import { copyStorage, injectWriteFault } from '@/application/__tests__/storageFaults';
 import { movePlaylistEntry } from '@/application/library/playlistEntries';
@@ -10,7 +10,7 @@ import { recoverFiles } from '@/application/storage/recoverFiles';
 import { deleteRecord } from '@/application/storage/saveRecords';
 import { startBackups } from '@/application/storage/startBackups';
 
-const TRACKS = CLASS_RECORDS.tracks.map((track) => ({
+const TRACKS = LIBRARY_RECORDS.tracks.map((track) => ({
   ...track,
   artworkUri: `artwork/${track.id}.jpg`,
 }));
@@ -36,7 +36,7 @@ async function readLibraryAfterRestart(services) {
 /** Runs the operation and then a backup, with `fault` at the write `faultIndex`. */
 async function runWithFault(runOperation, fault, faultIndex) {
   const context = createTestContext({
-    ...CLASS_RECORDS,
+    ...LIBRARY_RECORDS,
     tracks: TRACKS,
     services: { clock: STOPPED_CLOCK },
   });
@@ -56,7 +56,7 @@ async function runWithFault(runOperation, fault, faultIndex) {
   return { result, visibleRecords, library, writeCount: injection.writeCount };
 }
 
-describe.each(Object.entries(OPERATIONS))('a fault at each write of %s', (_, runOperation) => {
+describe.each(Object.entries(OPERATIONS))('a fault at each write of %s', (name, runOperation) => {
   let committed, rolledBack, writeCount;
 
   function runAtEachWrite(fault) {
@@ -76,13 +76,20 @@ describe.each(Object.entries(OPERATIONS))('a fault at each write of %s', (_, run
       expect([rolledBack, committed]).toContainEqual(library);
   });
 
-  it.each(['failure', 'fullDisk'])(
-    'leaves the library that its result reports, following %s',
-    async (fault) => {
-      for (const { result, library } of await runAtEachWrite(fault))
-        expect(library).toEqual(result.ok ? committed : rolledBack);
-    },
-  );
+  it('leaves the library that its result reports, following a failure', async () => {
+    for (const { result, library } of await runAtEachWrite('failure')) {
+      expect(library).toEqual(result.ok ? committed : rolledBack);
+    }
+  });
+
+  it('leaves the library that its result reports, following a full disk', async () => {
+    const deletedPath = name === 'deleting a track' ? 'audio/a.mp3' : null;
+    const paths = rolledBack.paths.filter((path) => path !== deletedPath);
+
+    for (const { result, library } of await runAtEachWrite('fullDisk')) {
+      expect(library).toEqual(result.ok ? committed : { ...rolledBack, paths });
+    }
+  });
 
   it('shows no change that was not saved', async () => {
     const { result, visibleRecords } = await runWithFault(runOperation, 'fullDisk', 0);
@@ -99,5 +106,16 @@ describe('deleteTrack', () => {
     const entries = [...library.records.playlists.values()].flatMap((playlist) => playlist.entries);
     expect(entries.map(({ id }) => id)).toEqual(['b1', 'c1']);
     expect(library.paths).toEqual(['audio/b.mp3', 'artwork/b.jpg', 'audio/c.mp3', 'artwork/c.jpg']);
+  });
+
+  it('succeeds on a full disk by deleting the audio file first', async () => {
+    const context = createTestContext(LIBRARY_RECORDS);
+    const { fileStorage, keyValueStorage } = context.services;
+    keyValueStorage.setWritesFailing(true);
+    jest
+      .spyOn(fileStorage, 'deleteFile')
+      .mockImplementation(async () => keyValueStorage.setWritesFailing(false));
+
+    expect((await deleteTrack(context, 'a')).ok).toBe(true);
   });
 });

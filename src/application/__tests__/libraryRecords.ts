@@ -1,7 +1,7 @@
 import { createEntry, createPlaylistRecord, createTrack } from '@/domain/__tests__/recordFactories';
 
 /** Three one-minute tracks at 128 BPM. Playlist "step" has all of them, and track "a" twice. */
-export const CLASS_RECORDS = {
+export const LIBRARY_RECORDS = {
   tracks: ['a', 'b', 'c'].map((id) =>
     createTrack({ id, title: `Track ${id.toUpperCase()}`, durationMs: 60_000 }),
   ),

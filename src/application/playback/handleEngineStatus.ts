@@ -9,12 +9,7 @@ export function handleEngineStatus(
   player: QueuePlayer,
   { itemKey, state, position }: EngineStatus,
 ): void {
-  if (itemKey === null) {
-    // The system has stopped the engine, unless this confirms a stop from before the last load.
-    if (player.driver.isCurrentItemConfirmed()) player.suspendSession();
-    return;
-  }
-
+  if (itemKey === null) return;
   const entryId = player.driver.findEntryId(itemKey);
   if (entryId === undefined) return;
   player.driver.confirmCurrentItem(itemKey);
@@ -39,14 +34,4 @@ export function handleEngineStatus(
   playback.setState({ queueIndex, state, position });
   if (position.playbackRate > 0) setTrackAvailability(context, queue[queueIndex]!.trackId, true);
   if (hasAdvanced) player.reconcileSession();
-}
-
-export function handleItemFailure(context: AppContext, player: QueuePlayer, itemKey: string): void {
-  const entryId = player.driver.findEntryId(itemKey);
-  const { queue, queueIndex } = context.stores.playback.getState();
-  const entry = queue.find(({ id }) => id === entryId);
-  if (entry === undefined) return;
-
-  setTrackAvailability(context, entry.trackId, false);
-  if (entry === queue[queueIndex]) player.advanceQueue();
 }
