@@ -46,8 +46,6 @@ export function createImportQueue(context: AppContext, filesRecovered: Promise<v
     setItemProgress(context, [job], { status: 'analysing' });
     const progress = await runImportJob(context, job);
     if (progress.status === 'duplicate') unansweredJobs.add(job);
-    const isLastOfBatch = queuedJobs.every((other) => other.playlistTarget !== job.playlistTarget);
-    if (isLastOfBatch) job.playlistTarget?.saveEntries();
     setItemProgress(context, [job], progress);
     if (isImportFinished(progress)) await job.stagingArea.deleteFiles();
   }
@@ -103,10 +101,7 @@ export function createImportQueue(context: AppContext, filesRecovered: Promise<v
     abortController = new AbortController();
     const waitingJobs = [...queuedJobs.splice(0), ...unansweredJobs];
     unansweredJobs.clear();
-    for (const job of waitingJobs) {
-      job.playlistTarget?.saveEntries();
-      appendTask(() => discardJob(job));
-    }
+    for (const job of waitingJobs) appendTask(() => discardJob(job));
     const unfinishedItems = stores.imports
       .getState()
       .items.filter((item) => !isImportFinished(item));

@@ -1,41 +1,44 @@
 import type { AppContext } from '@/application/AppContext';
 import { createEntries, updateEntries } from '@/application/library/playlistEntries';
-import { showToast } from '@/application/showToast';
+import { reportResult } from '@/application/reportResult';
 import {
-  insertEntriesInOrder,
+  insertEntryInOrder,
+  isAlbum,
+  reorderEntries,
   sortForPlaylist,
   type OrderKey,
 } from '@/domain/import/playlistOrder';
 import { i18n } from '@/i18n/i18n';
 
-/** Collects the tracks of one batch, because their order is known only when all tags are read. */
+/** The playlist that one batch is imported into. */
 export type PlaylistTarget = {
-  /** Ignores a track that is already in the playlist or in the batch. */
+  /** Saves an entry in order among those of the batch, unless the playlist has the track. */
   addTrack: (trackId: string, orderKey: OrderKey) => void;
-  /** Saves an entry for each track added since the last call, in order among the earlier ones. */
-  saveEntries: () => void;
 };
 
 export function createPlaylistTarget(context: AppContext, playlistId: string): PlaylistTarget {
-  const batchTracks: (OrderKey & { trackId: string })[] = [];
-  const unsavedTrackIds: string[] = [];
+  const batch: (OrderKey & { entryId: string })[] = [];
 
   function addTrack(trackId: string, orderKey: OrderKey): void {
-    const entries = context.stores.records.getState().playlists.get(playlistId)?.entries ?? [];
-    if ([...entries, ...batchTracks].some((other) => other.trackId === trackId)) return;
-    batchTracks.push({ ...orderKey, trackId });
-    unsavedTrackIds.push(trackId);
-  }
+    const playlist = context.stores.records.getState().playlists.get(playlistId);
+    const [newEntry] = createEntries(context, [trackId]);
+    if (playlist === undefined || newEntry === undefined) return;
+    if (playlist.entries.some((entry) => entry.trackId === trackId)) return;
 
-  function saveEntries(): void {
-    if (unsavedTrackIds.length === 0) return;
-    const newEntries = createEntries(context, unsavedTrackIds.splice(0));
-    const orderedTrackIds = sortForPlaylist(batchTracks).map(({ trackId }) => trackId);
-    const result = updateEntries(context, playlistId, (entries) =>
-      insertEntriesInOrder(entries, newEntries, orderedTrackIds),
+    const wasAlbum = isAlbum(batch);
+    batch.push({ ...orderKey, entryId: newEntry.id });
+    const orderedEntryIds = sortForPlaylist(batch, i18n.language).map(({ entryId }) => entryId);
+    // The first track from outside the album changes the order of the whole batch to file names.
+    const earlierEntries =
+      wasAlbum === isAlbum(batch)
+        ? playlist.entries
+        : reorderEntries(playlist.entries, orderedEntryIds);
+    const entries = insertEntryInOrder(earlierEntries, newEntry, orderedEntryIds);
+    reportResult(
+      context,
+      updateEntries(context, playlistId, () => entries),
     );
-    if (!result.ok) showToast(context, { message: i18n.t(`errors.${result.error}`) });
   }
 
-  return { addTrack, saveEntries };
+  return { addTrack };
 }

@@ -1,4 +1,8 @@
+import { insertItem } from '@/domain/arrays';
 import type { PlaylistTrack } from '@/domain/playlists/playlist';
+import { sortItems } from '@/domain/sortItems';
+
+const TRACK_NUMBERS_PER_DISC = 100_000;
 
 export type OrderKey = {
   /** Without the extension. */
@@ -8,42 +12,43 @@ export type OrderKey = {
   trackNumber: number | null;
 };
 
-function compareTrackNumbers(first: OrderKey, second: OrderKey): number {
-  return (
-    (first.discNumber ?? 1) - (second.discNumber ?? 1) ||
-    (first.trackNumber ?? 0) - (second.trackNumber ?? 0)
-  );
+export function isAlbum(items: readonly OrderKey[]): boolean {
+  return items.every(({ album, trackNumber }) => trackNumber !== null && album === items[0]?.album);
+}
+
+function getAlbumPosition({ discNumber, trackNumber }: OrderKey): number {
+  return (discNumber ?? 1) * TRACK_NUMBERS_PER_DISC + (trackNumber ?? 0);
 }
 
 /** Sorts the numbered tracks of one album by disc and track, and any other set by file name. */
-export function sortForPlaylist<Item extends OrderKey>(items: readonly Item[]): Item[] {
-  const collator = new Intl.Collator(undefined, { numeric: true });
-  const isAlbum = items.every(
-    ({ album, trackNumber }) => trackNumber !== null && album === items[0]?.album,
-  );
-  return [...items].sort(
-    (first, second) =>
-      (isAlbum ? compareTrackNumbers(first, second) : 0) ||
-      collator.compare(first.fileName, second.fileName),
-  );
+export function sortForPlaylist<Item extends OrderKey>(
+  items: readonly Item[],
+  locale: string,
+): Item[] {
+  const getValue = isAlbum(items) ? getAlbumPosition : undefined;
+  return sortItems(items, { getValue, getName: ({ fileName }) => fileName, locale });
 }
 
-/**
- * Inserts each new entry before the first entry whose track follows it in `orderedTrackIds`, or at
- * the end if there is none.
- */
-export function insertEntriesInOrder(
+/** Inserts `newEntry` before the first entry that follows it in `orderedEntryIds`, or at the end. */
+export function insertEntryInOrder(
   entries: readonly PlaylistTrack[],
-  newEntries: readonly PlaylistTrack[],
-  orderedTrackIds: readonly string[],
+  newEntry: PlaylistTrack,
+  orderedEntryIds: readonly string[],
 ): PlaylistTrack[] {
-  const rankByTrackId = new Map(orderedTrackIds.map((trackId, rank) => [trackId, rank]));
-  const getRank = ({ trackId }: PlaylistTrack): number => rankByTrackId.get(trackId) ?? -1;
+  const laterEntryIds = new Set(orderedEntryIds.slice(orderedEntryIds.indexOf(newEntry.id)));
+  const index = entries.findIndex(({ id }) => laterEntryIds.has(id));
+  return insertItem(entries, index === -1 ? entries.length : index, newEntry);
+}
 
-  const mergedEntries = [...entries];
-  for (const newEntry of newEntries) {
-    const index = mergedEntries.findIndex((entry) => getRank(entry) > getRank(newEntry));
-    mergedEntries.splice(index === -1 ? mergedEntries.length : index, 0, newEntry);
-  }
-  return mergedEntries;
+/** Puts the entries `orderedEntryIds` into that order, and leaves the others at their indexes. */
+export function reorderEntries(
+  entries: readonly PlaylistTrack[],
+  orderedEntryIds: readonly string[],
+): PlaylistTrack[] {
+  const remainingEntries = orderedEntryIds.flatMap((entryId) =>
+    entries.filter(({ id }) => id === entryId),
+  );
+  return entries.map((entry) =>
+    orderedEntryIds.includes(entry.id) ? remainingEntries.shift()! : entry,
+  );
 }

@@ -23,6 +23,31 @@ describe('importing into a playlist', () => {
     expect(getEntryTitles()).toEqual(['Warm-up', 'Part 2', 'Part 10']);
   });
 
+  it('orders by file name once a file is not from the album', async () => {
+    const files = [
+      fixture.addSource('a.mp3', createTaggedMp3({ TALB: 'Mix', TRCK: '2' })),
+      fixture.addSource('c.mp3', createTaggedMp3({ TALB: 'Mix', TRCK: '1' })),
+      fixture.addSource('b.mp3', createTaggedMp3({ TALB: 'Other', TRCK: '1' })),
+    ];
+
+    await fixture.importFiles(files, playlist.id);
+
+    expect(getEntryTitles()).toEqual(['a', 'b', 'c']);
+  });
+
+  it('saves the entry of each file before it reports the file as done', async () => {
+    const missingEntryCounts = [];
+    fixture.context.stores.imports.subscribe(({ items }) => {
+      missingEntryCounts.push(
+        items.filter(({ status }) => status === 'done').length - getEntryTitles().length,
+      );
+    });
+
+    await fixture.importFiles(['Part 1.mp3', 'Part 2.mp3'], playlist.id);
+
+    expect(Math.max(...missingEntryCounts)).toBe(0);
+  });
+
   it('appends an album in disc and track order', async () => {
     const files = [
       fixture.addSource('a.mp3', createTaggedMp3({ TALB: 'Mix', TPOS: '2/2', TRCK: '1/9' })),

@@ -2,7 +2,7 @@ import { sortForPlaylist } from '@/domain/import/playlistOrder';
 
 function sortFileNames(keys) {
   const items = keys.map((key) => ({ album: null, discNumber: null, trackNumber: null, ...key }));
-  return sortForPlaylist(items).map(({ fileName }) => fileName);
+  return sortForPlaylist(items, 'en').map(({ fileName }) => fileName);
 }
 
 describe('sortForPlaylist', () => {
