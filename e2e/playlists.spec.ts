@@ -23,6 +23,16 @@ test.describe('a playlist of three tracks', () => {
     await expect(app.getRows('entry-row')).toHaveText(expectedRows);
   });
 
+  test('a long press after a vertical swipe leaves the order unchanged', async ({ app }) => {
+    await app.dragBy(app.getText('1:30'), { y: 150 });
+    await app.dragBy(app.getControl(/^1 Warm-up/), { holdMs: 1000 });
+    await app.dragBy(app.getText('1:30'), { y: 150 });
+
+    await app.press('Options for 1 Warm-up');
+
+    await expect(app.getText('1 of 3')).toBeVisible();
+  });
+
   test('an entry moves without a gesture', async ({ app }) => {
     await app.press('Options for 2 Peak');
     await app.press('Move up');

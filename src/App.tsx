@@ -13,6 +13,7 @@ import { NavigationRoot } from '@/navigation/NavigationRoot';
 import { ErrorBoundary } from '@/screens/recovery/ErrorBoundary';
 import { NewerFormatScreen } from '@/screens/recovery/NewerFormatScreen';
 import { layout } from '@/ui/layout';
+import { FontScaleProvider } from '@/ui/theme/fontScale';
 import { PaletteContext, useSystemPalette } from '@/ui/theme/PaletteContext';
 import { FONT_SOURCES } from '@/ui/theme/typography';
 
@@ -37,9 +38,11 @@ export function App({ application, adSlot }: AppProps): ReactElement {
           <PaletteContext value={palette}>
             <ApplicationContext value={application}>
               <AdSlotContext value={adSlot}>
-                <ErrorBoundary>
-                  <AppContent />
-                </ErrorBoundary>
+                <FontScaleProvider limit="content">
+                  <ErrorBoundary>
+                    <AppContent />
+                  </ErrorBoundary>
+                </FontScaleProvider>
               </AdSlotContext>
             </ApplicationContext>
           </PaletteContext>

@@ -1,3 +1,4 @@
+import { AccessibilityInfo } from 'react-native';
 import type { DevEnvironment } from '@dev/DevEnvironment';
 import { createFakeBackupFile } from '@dev/fakeBackupFile';
 import { createFakeBilling } from '@dev/fakeBilling';
@@ -14,6 +15,11 @@ import { createBrowserIncomingFiles } from './browserIncomingFiles';
 import { createBrowserKeyValueStorage } from './browserKeyValueStorage';
 import { createBrowserPlaybackEngine } from './browserPlaybackEngine';
 import { createBrowserSpeechRenderer } from './browserSpeechRenderer';
+
+// react-native-web does not implement this method.
+AccessibilityInfo.sendAccessibilityEvent = () => undefined;
+// As on a phone, a drag does not select text.
+document.body.style.userSelect = 'none';
 
 export async function createBrowserEnvironment(): Promise<DevEnvironment> {
   const fakeStorage = createBrowserKeyValueStorage('fakes');

@@ -26,6 +26,7 @@ export function DevShell({ application, fakes }: DevShellProps): ReactElement {
       <Pressable
         role="button"
         aria-label="Dev menu"
+        hitSlop={{ right: 12 }}
         onPress={() => setIsMenuOpen(true)}
         style={[styles.handle, isWindowWide && styles.labelledHandle]}
       >
@@ -52,7 +53,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     top: '30%',
-    minWidth: 8,
+    minWidth: 10,
     height: 44,
     justifyContent: 'center',
     borderTopRightRadius: 8,

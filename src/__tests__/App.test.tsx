@@ -106,6 +106,17 @@ describe('one edit renders one row', () => {
   });
 });
 
+describe('system text at 200%', () => {
+  it.each([
+    ['a playlist name', 'Ride', { fontSize: 34, lineHeight: 44 }],
+    ['the pinned header', '2 playlists · 3 tracks', { fontSize: 15.6 }],
+  ])('scales %s', async (_, text, expectedStyle) => {
+    await renderApp({ fontScale: 2 });
+
+    expect(screen.getByText(text)).toHaveStyle(expectedStyle);
+  });
+});
+
 describe('a render error during playback', () => {
   let application;
 

@@ -1,4 +1,5 @@
 import { act, render } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { App } from '@/App';
 import { LIBRARY_RECORDS } from '@/application/__tests__/libraryRecords';
 import { createTestApplication } from '@/application/__tests__/createTestContext';
@@ -14,11 +15,13 @@ export function advanceTime(durationMs = 10) {
 }
 
 /** Renders the whole app, as the phone's components, on fake services and fake timers. */
-export async function renderApp({ adSlot = addOnAdSlot, ...options } = {}) {
+export async function renderApp({ fontScale = 1, ...options } = {}) {
+  const dimensions = { width: 390, height: 844, scale: 3, fontScale };
+  Dimensions.set({ window: dimensions, screen: dimensions });
   jest.useFakeTimers();
   jest.clearAllTimers();
   const application = createTestApplication({ ...LIBRARY_RECORDS, ...options });
-  render(<App application={application} adSlot={adSlot} />);
+  render(<App application={application} adSlot={addOnAdSlot} />);
   await advanceTime();
   return application;
 }

@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { layout } from '@/ui/layout';
 import { useOverlayHost } from '@/ui/overlay/OverlayProvider';
-import { COMPACT_FONT_SCALE_LIMIT, FontScaleLimitContext } from '@/ui/theme/fontScale';
+import { FontScaleProvider } from '@/ui/theme/fontScale';
 import { usePalette } from '@/ui/theme/PaletteContext';
 import { ToastView } from './ToastView';
 
@@ -39,7 +39,7 @@ export function AppScreen({
     >
       {isFocused && <StatusBar style={palette.isDark ? 'light' : 'dark'} />}
       <View style={{ paddingTop: Math.max(insets.top, 8) }}>
-        <FontScaleLimitContext value={COMPACT_FONT_SCALE_LIMIT}>{header}</FontScaleLimitContext>
+        <FontScaleProvider limit="compact">{header}</FontScaleProvider>
       </View>
       <View style={layout.fill}>
         {children}
@@ -48,7 +48,7 @@ export function AppScreen({
       <View
         style={[layout.screenInset, styles.footer, { paddingBottom: Math.max(insets.bottom, 12) }]}
       >
-        <FontScaleLimitContext value={COMPACT_FONT_SCALE_LIMIT}>{footer}</FontScaleLimitContext>
+        <FontScaleProvider limit="compact">{footer}</FontScaleProvider>
       </View>
     </KeyboardAvoidingView>
   );

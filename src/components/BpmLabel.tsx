@@ -7,7 +7,7 @@ import { formatBpm, formatTempoPercent } from '@/i18n/format';
 import { AppText } from '@/ui/AppText';
 import { Badge } from '@/ui/Badge';
 import { layout } from '@/ui/layout';
-import { COMPACT_FONT_SCALE_LIMIT, FontScaleLimitContext } from '@/ui/theme/fontScale';
+import { FontScaleProvider } from '@/ui/theme/fontScale';
 
 type OriginalBpmLabelProps = { track: Track };
 
@@ -30,7 +30,7 @@ type ActualBpmLabelProps = { track: Track; tempoPercent: number };
 export function ActualBpmLabel({ track, tempoPercent }: ActualBpmLabelProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <FontScaleLimitContext value={COMPACT_FONT_SCALE_LIMIT}>
+    <FontScaleProvider limit="compact">
       <View style={layout.alignEnd}>
         {track.bpmSource === 'fallback' ? (
           <OriginalBpmLabel track={track} />
@@ -44,6 +44,6 @@ export function ActualBpmLabel({ track, tempoPercent }: ActualBpmLabelProps): Re
           {formatTempoPercent(tempoPercent)}
         </AppText>
       </View>
-    </FontScaleLimitContext>
+    </FontScaleProvider>
   );
 }

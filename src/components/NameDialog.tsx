@@ -8,7 +8,7 @@ import { AppText } from '@/ui/AppText';
 import { AppTextInput } from '@/ui/AppTextInput';
 import { Button } from '@/ui/Button';
 import { ButtonRow } from '@/ui/ButtonRow';
-import { FieldError } from '@/ui/FieldError';
+import { AlertText } from '@/ui/AlertText';
 import { layout } from '@/ui/layout';
 import { Dialog } from '@/ui/overlay/Dialog';
 import { usePalette } from '@/ui/theme/PaletteContext';
@@ -77,7 +77,7 @@ function NameForm({
             { borderColor: errorCode === null ? palette.outline : palette.error },
           ]}
         />
-        {errorCode !== null && <FieldError message={t(`errors.${errorCode}`, { maxLength })} />}
+        {errorCode !== null && <AlertText message={t(`errors.${errorCode}`, { maxLength })} />}
       </View>
       <ButtonRow>
         <Button label={t('common.cancel')} variant="tonal" onPress={onClose} />

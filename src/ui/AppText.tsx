@@ -1,11 +1,12 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
-import { useMaxFontScale } from './theme/fontScale';
+import { useTextStyle } from './theme/fontScale';
 import type { ColorName } from './theme/palette';
 import { usePalette } from './theme/PaletteContext';
-import { TEXT_VARIANTS, type TextVariant } from './theme/typography';
+import type { TextVariant } from './theme/typography';
 
 type AppTextProps = TextProps & {
+  ref?: Ref<Text>;
   variant?: TextVariant;
   color?: ColorName;
   isCentered?: boolean;
@@ -22,13 +23,13 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const palette = usePalette();
-  const maxFontScale = useMaxFontScale(variant);
+  const textStyle = useTextStyle(variant);
   return (
     <Text
-      maxFontSizeMultiplier={maxFontScale}
+      allowFontScaling={false}
       {...textProps}
       style={[
-        TEXT_VARIANTS[variant],
+        textStyle,
         { color: palette[color] },
         isCentered && styles.centered,
         isTabular && styles.tabular,

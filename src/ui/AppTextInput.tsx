@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { useMaxFontScale } from './theme/fontScale';
+import { useTextStyle } from './theme/fontScale';
 import { usePalette } from './theme/PaletteContext';
 import { MIN_TOUCH_SIZE } from './theme/tokens';
-import { TEXT_VARIANTS, type TextVariant } from './theme/typography';
+import type { TextVariant } from './theme/typography';
 
 type AppTextInputProps = TextInputProps & { label: string; variant?: TextVariant };
 
@@ -14,13 +14,12 @@ export function AppTextInput({
   ...inputProps
 }: AppTextInputProps): ReactElement {
   const palette = usePalette();
-  const maxFontScale = useMaxFontScale(variant);
   // A line height moves the text of a single-line input off centre on iOS.
-  const { fontFamily, fontSize } = TEXT_VARIANTS[variant];
+  const { fontFamily, fontSize } = useTextStyle(variant);
   return (
     <TextInput
       aria-label={label}
-      maxFontSizeMultiplier={maxFontScale}
+      allowFontScaling={false}
       placeholderTextColor={palette.textSecondary}
       cursorColor={palette.accent}
       keyboardAppearance={palette.isDark ? 'dark' : 'light'}

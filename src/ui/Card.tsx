@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps } from 'react-native';
+import { View, type ViewProps, type ViewStyle } from 'react-native';
 import { getInversePalette } from './theme/palette';
 import { PaletteContext, usePalette } from './theme/PaletteContext';
 import { RADII, SHADOWS } from './theme/tokens';
@@ -19,10 +19,15 @@ export function Card({
   ...viewProps
 }: CardProps): ReactElement {
   const palette = usePalette();
-  const cardStyle = {
+  const cardStyle: ViewStyle = {
     backgroundColor: isInverse ? palette.inverseSurface : palette.surface,
     borderRadius: RADII[radius],
-    boxShadow: isHighlighted ? `0 0 0 2.5px ${palette.accent}, ${SHADOWS.card}` : SHADOWS.card,
+    boxShadow: SHADOWS.card,
+    ...(isHighlighted && {
+      outlineStyle: 'solid',
+      outlineWidth: 2.5,
+      outlineColor: palette.accent,
+    }),
   };
   return (
     <PaletteContext value={isInverse ? getInversePalette(palette) : palette}>

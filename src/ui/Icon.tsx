@@ -34,7 +34,7 @@ type StatusIconProps = IconProps & { label: string };
 /** A small icon that carries information, and therefore a name. */
 export function StatusIcon({ label, ...iconProps }: StatusIconProps): ReactElement {
   return (
-    <View role="img" aria-label={label}>
+    <View collapsable={false} role="img" aria-label={label}>
       <Icon size={16} color="accent" {...iconProps} />
     </View>
   );

@@ -1,4 +1,4 @@
-import type { ViewProps } from 'react-native';
+import { Platform, type ViewProps } from 'react-native';
 
 type AdjustableOptions = {
   label: string;
@@ -17,7 +17,10 @@ export function createAdjustableProps({
     accessibilityRole: 'adjustable',
     'aria-label': label,
     'aria-valuetext': valueText,
-    accessibilityActions: [{ name: 'increment' }, { name: 'decrement' }],
+    // VoiceOver sends both without a declaration, and would list declared ones untranslated.
+    accessibilityActions: Platform.select({
+      android: [{ name: 'increment' }, { name: 'decrement' }],
+    }),
     onAccessibilityAction: ({ nativeEvent }) =>
       onAdjust(nativeEvent.actionName === 'increment' ? 1 : -1),
   };

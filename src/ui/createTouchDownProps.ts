@@ -1,14 +1,14 @@
-import type { PressableProps } from 'react-native';
+import { Platform, type PressableProps } from 'react-native';
 import { playImpactHaptic } from './haptics';
 
 type TouchDownProps = Pick<
   PressableProps,
-  'onStartShouldSetResponderCapture' | 'accessibilityActions' | 'onAccessibilityAction'
+  'onResponderStart' | 'accessibilityActions' | 'onAccessibilityAction'
 >;
 
 /**
- * Returns the props of a button that is tapped in time with music, and so acts on touch-down.
- * `timestampMs` is the event's own, which stays exact when the JS thread is busy.
+ * Returns the props of a button that is tapped in time with music, and so acts when each finger
+ * lands. `timestampMs` is the event's own, which stays exact when the JS thread is busy.
  */
 export function createTouchDownProps(onTap: (timestampMs: number) => void): TouchDownProps {
   function handleTap({ timeStamp }: { timeStamp: number }): void {
@@ -16,12 +16,9 @@ export function createTouchDownProps(onTap: (timestampMs: number) => void): Touc
     playImpactHaptic();
   }
   return {
-    // Returning false leaves the touch to the button, which shows its pressed state.
-    onStartShouldSetResponderCapture: (event) => {
-      handleTap(event);
-      return false;
-    },
-    accessibilityActions: [{ name: 'activate' }],
+    onResponderStart: handleTap,
+    // VoiceOver activates a button with a touch, and TalkBack with this action.
+    accessibilityActions: Platform.select({ android: [{ name: 'activate' }] }),
     onAccessibilityAction: handleTap,
   };
 }

@@ -55,6 +55,7 @@ export function TempoControls({
         {onOpenMenu ? (
           <ScalePressable
             aria-label={t('tempo.options')}
+            aria-valuetext={formatBpmWithUnit(actualBpm)}
             onPress={onOpenMenu}
             style={styles.bpmButton}
           >

@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useApplication } from '@/hooks/useApplication';
 import type { ImportItem } from '@/stores/importState';
-import { AppText } from '@/ui/AppText';
+import { AlertText } from '@/ui/AlertText';
 import { Button } from '@/ui/Button';
 import { ButtonRow } from '@/ui/ButtonRow';
 import { Divider } from '@/ui/Divider';
@@ -18,9 +18,7 @@ export function DuplicatePrompt({ item, canApplyToAll }: DuplicatePromptProps): 
   return (
     <>
       <Divider />
-      <AppText variant="bodyBold" role="alert" numberOfLines={3}>
-        {t('import.duplicateQuestion', { title: item.name })}
-      </AppText>
+      <AlertText isError={false} message={t('import.duplicateQuestion', { title: item.name })} />
       {canApplyToAll && (
         <SwitchRow label={t('import.applyToAll')} isChecked={applyToAll} onChange={setApplyToAll} />
       )}

@@ -22,7 +22,7 @@ export function TapPad({ bpmText, isDimmed, description, onTap }: TapPadProps): 
   return (
     <ScalePressable
       aria-label={t('tapTempo.tapToBeat')}
-      accessibilityValue={{ text: bpmText }}
+      aria-valuetext={bpmText}
       {...createTouchDownProps(onTap)}
     >
       <Card isInverse radius="largeCard" style={[layout.center, styles.pad, { minHeight }]}>

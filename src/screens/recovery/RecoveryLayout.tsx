@@ -1,3 +1,4 @@
+import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -10,6 +11,7 @@ type RecoveryLayoutProps = { children: ReactNode };
 export function RecoveryLayout({ children }: RecoveryLayoutProps): ReactElement {
   return (
     <SafeAreaView style={layout.fill}>
+      <StatusBar style="auto" />
       <ScrollView contentContainerStyle={styles.content}>{children}</ScrollView>
     </SafeAreaView>
   );

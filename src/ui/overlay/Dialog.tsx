@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { AppText } from '@/ui/AppText';
 import { Card } from '@/ui/Card';
 import { layout } from '@/ui/layout';
 import { SCREEN_PADDING } from '@/ui/theme/tokens';
 import { Overlay } from './Overlay';
+import { OverlayHeading } from './OverlayHeading';
 
 type DialogProps = { title: string; onClose: () => void; children: ReactNode };
 
@@ -17,9 +17,7 @@ export function Dialog({ title, onClose, children }: DialogProps): ReactElement 
         <SafeAreaView style={layout.fill}>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             <Card radius="largeCard" style={styles.card}>
-              <AppText variant="title" role="heading">
-                {title}
-              </AppText>
+              <OverlayHeading title={title} />
               {children}
             </Card>
           </ScrollView>

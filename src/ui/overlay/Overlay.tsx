@@ -1,5 +1,5 @@
 import { Portal } from '@gorhom/portal';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useId, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, Keyboard, Platform, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { layout } from '@/ui/layout';
@@ -25,6 +25,8 @@ export function Overlay({
   closesOnBackdropPress,
   children,
 }: OverlayProps): ReactElement {
+  // The portal host renders overlays without keys, so one would inherit the state of another.
+  const overlayId = useId();
   const palette = usePalette();
   const { closeLabel, setOverlayCount } = useOverlayHost();
 
@@ -45,7 +47,7 @@ export function Overlay({
 
   return (
     <Portal>
-      <PaletteContext value={palette}>
+      <PaletteContext key={overlayId} value={palette}>
         <View
           role="dialog"
           aria-label={label}

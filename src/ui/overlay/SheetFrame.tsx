@@ -1,5 +1,5 @@
 import BottomSheet, { type BottomSheetBackgroundProps } from '@gorhom/bottom-sheet';
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,12 +28,10 @@ function SheetHandle(): ReactElement {
 }
 
 export function SheetFrame({ label, height, onClose, children }: SheetFrameProps): ReactElement {
-  const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
   return (
-    <Overlay label={label} onRequestClose={() => sheetRef.current?.close()} closesOnBackdropPress>
+    <Overlay label={label} onRequestClose={onClose} closesOnBackdropPress>
       <BottomSheet
-        ref={sheetRef}
         accessible={false}
         accessibilityLabel={null}
         accessibilityRole={null}

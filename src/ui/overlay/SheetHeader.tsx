@@ -2,18 +2,17 @@ import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { AppText } from '@/ui/AppText';
 import { layout } from '@/ui/layout';
-import { COMPACT_FONT_SCALE_LIMIT, FontScaleLimitContext } from '@/ui/theme/fontScale';
+import { FontScaleProvider } from '@/ui/theme/fontScale';
+import { OverlayHeading } from './OverlayHeading';
 
 export type SheetHeaderProps = { title: string; subtitle?: string; headerAccessory?: ReactNode };
 
 export function SheetHeader({ title, subtitle, headerAccessory }: SheetHeaderProps): ReactElement {
   return (
-    <FontScaleLimitContext value={COMPACT_FONT_SCALE_LIMIT}>
+    <FontScaleProvider limit="compact">
       <View style={layout.row}>
         <View style={layout.fill}>
-          <AppText variant="title" role="heading" numberOfLines={3}>
-            {title}
-          </AppText>
+          <OverlayHeading title={title} />
           {subtitle !== undefined && (
             <AppText variant="caption" numberOfLines={3}>
               {subtitle}
@@ -22,6 +21,6 @@ export function SheetHeader({ title, subtitle, headerAccessory }: SheetHeaderPro
         </View>
         {headerAccessory}
       </View>
-    </FontScaleLimitContext>
+    </FontScaleProvider>
   );
 }

@@ -8,7 +8,7 @@ import { AppText } from '@/ui/AppText';
 import { IconButton } from '@/ui/IconButton';
 import { layout } from '@/ui/layout';
 
-/** Below this width, the longest translation of the title needs a smaller size. */
+/** Below this width, the longest translation of the title needs a smaller size. It never grows. */
 const FULL_TITLE_MIN_WIDTH = 390;
 
 type LibraryHeaderProps = { onNewPlaylist: () => void };
@@ -23,13 +23,7 @@ export function LibraryHeader({ onNewPlaylist }: LibraryHeaderProps): ReactEleme
   return (
     <View style={[layout.compactRow, layout.screenInset, styles.header]}>
       <View style={layout.fill}>
-        <AppText
-          variant="screenTitle"
-          role="heading"
-          numberOfLines={1}
-          adjustsFontSizeToFit
-          style={isNarrow && styles.narrowTitle}
-        >
+        <AppText variant="screenTitle" role="heading" style={{ fontSize: isNarrow ? 27 : 32 }}>
           {t('library.title')}
         </AppText>
         {playlistCount + trackCount > 0 && (
@@ -65,5 +59,4 @@ export function LibraryHeader({ onNewPlaylist }: LibraryHeaderProps): ReactEleme
 
 const styles = StyleSheet.create({
   header: { paddingTop: 6, paddingBottom: 8 },
-  narrowTitle: { fontSize: 27 },
 });

@@ -10,7 +10,7 @@ import { AppText } from '@/ui/AppText';
 import { Chip } from '@/ui/Chip';
 import { createTouchDownProps } from '@/ui/createTouchDownProps';
 import { layout } from '@/ui/layout';
-import { COMPACT_FONT_SCALE_LIMIT, FontScaleLimitContext } from '@/ui/theme/fontScale';
+import { FontScaleProvider } from '@/ui/theme/fontScale';
 import { BeatCounter } from './BeatCounter';
 
 type CountdownPanelProps = { track: Track };
@@ -32,7 +32,7 @@ export function CountdownPanel({ track }: CountdownPanelProps): ReactElement {
   }
 
   return (
-    <FontScaleLimitContext value={COMPACT_FONT_SCALE_LIMIT}>
+    <FontScaleProvider limit="compact">
       <View style={[layout.compactRow, styles.panel]}>
         <BeatCounter grid={grid} />
         {track.blockAnchorsMs.length > 0 && (
@@ -49,7 +49,7 @@ export function CountdownPanel({ track }: CountdownPanelProps): ReactElement {
           style={styles.blockStartButton}
         />
       </View>
-    </FontScaleLimitContext>
+    </FontScaleProvider>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { getAdjacentEntry } from '@/application/playback/selectors';
 import type { Track } from '@/domain/tracks/track';
 import { useContextState } from '@/hooks/useStoreState';
@@ -9,13 +9,12 @@ import { AppText } from '@/ui/AppText';
 import { DetailLine } from '@/ui/DetailLine';
 import { layout } from '@/ui/layout';
 import type { VinylStyle } from '@/ui/theme/skins';
-import { TEXT_VARIANTS } from '@/ui/theme/typography';
+import { useTextStyle } from '@/ui/theme/fontScale';
 import { SpinningVinyl } from './SpinningVinyl';
 
 const COMPACT_VINYL_SIZE = 68;
 const MIN_FULL_VINYL_SIZE = 132;
 const MAX_VINYL_SIZE = 300;
-const TEXT_HEIGHT = TEXT_VARIANTS.title.lineHeight + TEXT_VARIANTS.caption.lineHeight;
 const SPACING = 8;
 
 type TrackDisplayProps = { track: Track; vinyl: VinylStyle; availableHeight: number };
@@ -23,12 +22,9 @@ type TrackDisplayProps = { track: Track; vinyl: VinylStyle; availableHeight: num
 /** The vinyl above the title, or beside it when `availableHeight` is too small. */
 export function TrackDisplay({ track, vinyl, availableHeight }: TrackDisplayProps): ReactElement {
   const { t } = useTranslation();
-  const { fontScale } = useWindowDimensions();
+  const textHeight = useTextStyle('title').lineHeight + useTextStyle('caption').lineHeight;
   const next = useContextState((context) => getAdjacentEntry(context, 1));
-  const fullSize = Math.min(
-    MAX_VINYL_SIZE,
-    availableHeight - TEXT_HEIGHT * fontScale - 3 * SPACING,
-  );
+  const fullSize = Math.min(MAX_VINYL_SIZE, availableHeight - textHeight - 3 * SPACING);
   const isCompact = fullSize < MIN_FULL_VINYL_SIZE;
 
   return (

@@ -1,8 +1,9 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import DraggableFlatList, {
   type DragEndParams,
   type RenderItem,
 } from 'react-native-draggable-flatlist';
+import type { SharedValue } from 'react-native-reanimated';
 import { movePlaylistEntry } from '@/application/library/playlistEntries';
 import { reportResult } from '@/application/reportResult';
 import type { ResolvedEntry } from '@/domain/playlists/entries';
@@ -33,6 +34,7 @@ export function EntryList({
   const application = useApplication();
   // The list keeps a dropped row in position until its data changes, so a failed move remounts it.
   const [failedMoveCount, setFailedMoveCount] = useState(0);
+  const dragOffsetRef = useRef<SharedValue<number>>(null);
 
   const renderItem = useCallback<RenderItem<ResolvedEntry>>(
     ({ item, drag, isActive }) => (
@@ -48,6 +50,12 @@ export function EntryList({
     [playlistId, onOpenOverlay],
   );
 
+  function beginDrag(): void {
+    // The list keeps the distance of an earlier swipe, and would move the row by it.
+    dragOffsetRef.current?.set(0);
+    playImpactHaptic();
+  }
+
   function saveMove({ from, to }: DragEndParams<ResolvedEntry>): void {
     const [moved, target] = [entries[from], entries[to]];
     if (moved === undefined || target === undefined || moved === target) return;
@@ -62,7 +70,10 @@ export function EntryList({
       data={entries}
       keyExtractor={({ entry }) => entry.id}
       renderItem={renderItem}
-      onDragBegin={playImpactHaptic}
+      onAnimValInit={({ touchTranslate }) => {
+        dragOffsetRef.current = touchTranslate;
+      }}
+      onDragBegin={beginDrag}
       onDragEnd={saveMove}
       activationDistance={ACTIVATION_DISTANCE}
       windowSize={7}

@@ -8,6 +8,7 @@ import type { ResolvedEntry } from '@/domain/playlists/entries';
 import { usePlaybackStarter } from '@/features/start-playback/StartPlaybackProvider';
 import { useApplication } from '@/hooks/useApplication';
 import { useStoreState } from '@/hooks/useStoreState';
+import { formatEntryBpm, formatTempoPercent, joinDetails } from '@/i18n/format';
 import type { PlaylistOverlay } from '@/screens/playlist/playlistOverlay';
 import { removeEntryWithUndo } from '@/screens/playlist/removeEntryWithUndo';
 import { Card } from '@/ui/Card';
@@ -81,6 +82,10 @@ export const EntryRow = memo(function EntryRow({
         <ScalePressable
           {...dragProps}
           aria-label={t('common.optionsNamed', { name: track.title })}
+          aria-valuetext={joinDetails(
+            formatEntryBpm({ entry, track }),
+            formatTempoPercent(tempoPercent),
+          )}
           onPress={() => onOpenOverlay({ type: 'entry', entryId })}
           style={styles.tempoButton}
         >

@@ -11,7 +11,7 @@ import { MAX_PLAYLIST_NAME_LENGTH, type Playlist } from '@/domain/playlists/play
 import { useApplication } from '@/hooks/useApplication';
 import { AppText } from '@/ui/AppText';
 import { AppTextInput } from '@/ui/AppTextInput';
-import { FieldError } from '@/ui/FieldError';
+import { AlertText } from '@/ui/AlertText';
 import { Icon } from '@/ui/Icon';
 import { IconButton } from '@/ui/IconButton';
 import { layout } from '@/ui/layout';
@@ -91,7 +91,7 @@ export function PlaylistHeader({ playlist, onOpenMenu }: PlaylistHeaderProps): R
       </NavigationHeader>
       {draft?.errorMessage && (
         <View style={[layout.screenInset, styles.error]}>
-          <FieldError message={draft.errorMessage} />
+          <AlertText message={draft.errorMessage} />
         </View>
       )}
       {blockedAction && draft?.errorMessage && (

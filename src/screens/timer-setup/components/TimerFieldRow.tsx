@@ -1,23 +1,24 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { parseTimerField, stepTimerField, type TimerField } from '@/domain/timer/timerDraft';
 import { TIMER_RANGES } from '@/domain/timer/timerPreset';
 import { AppTextInput } from '@/ui/AppTextInput';
-import { FieldError } from '@/ui/FieldError';
+import { AlertText } from '@/ui/AlertText';
 import { layout } from '@/ui/layout';
 import { Stepper } from '@/ui/Stepper';
+import { useTextStyle } from '@/ui/theme/fontScale';
 import { usePalette } from '@/ui/theme/PaletteContext';
 import { TitleBlock } from '@/ui/TitleBlock';
 
-const INPUT_WIDTH = 52;
+const INPUT_WIDTH_EM = 2.5;
 
 type TimerFieldRowProps = { field: TimerField; text: string; onChange: (text: string) => void };
 
 export function TimerFieldRow({ field, text, onChange }: TimerFieldRowProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
-  const { fontScale } = useWindowDimensions();
+  const { fontSize } = useTextStyle('title');
   const { minimum, maximum } = TIMER_RANGES[field];
   const name = t(`timer.fields.${field}`);
   const value = parseTimerField(field, text);
@@ -37,6 +38,7 @@ export function TimerFieldRow({ field, text, onChange }: TimerFieldRowProps): Re
             label={name}
             variant="title"
             inputMode="numeric"
+            inputAccessoryViewButtonLabel={t('common.done')}
             selectTextOnFocus
             value={text}
             onChangeText={onChange}
@@ -44,14 +46,14 @@ export function TimerFieldRow({ field, text, onChange }: TimerFieldRowProps): Re
             style={[
               styles.input,
               {
-                width: INPUT_WIDTH * fontScale,
+                width: INPUT_WIDTH_EM * fontSize,
                 borderColor: value === null ? palette.error : palette.surfaceVariant,
               },
             ]}
           />
         </Stepper>
       </View>
-      {value === null && <FieldError message={t('timer.outOfRange', { minimum, maximum })} />}
+      {value === null && <AlertText message={t('timer.outOfRange', { minimum, maximum })} />}
     </View>
   );
 }
