@@ -1,4 +1,5 @@
 import { createFilterBank, type BandLevels } from './bandLevels';
+import { correctMetricalLevel } from './correctMetricalLevel';
 import { detectAttacks } from './detectAttacks';
 import { estimatePeriod } from './estimatePeriod';
 import { convertPeriodToBpm, FRAME_RATE } from './frames';
@@ -6,7 +7,6 @@ import { calculateRmsLevel, findAudibleRange } from './loudness';
 import { calculateOnsetEnvelope } from './onsetEnvelope';
 import { pickOnsets } from './pickOnsets';
 import { refinePeriod } from './refinePeriod';
-import { resolvePolyrhythm } from './resolvePolyrhythm';
 import { createTaskRunner, type Task } from './task';
 
 export { ANALYSIS_SAMPLE_RATE } from './frames';
@@ -29,10 +29,10 @@ export function* estimateBpm(excerptLevels: BandLevels): Task<number | null> {
   const envelope = yield* calculateOnsetEnvelope(bandLevels);
   if (!(yield* detectAttacks(envelope, rmsLevel))) return null;
 
-  const strongestPeriod = yield* estimatePeriod(envelope);
-  if (strongestPeriod === null) return null;
+  const estimate = yield* estimatePeriod(envelope);
+  if (estimate === null) return null;
 
-  const coarsePeriod = yield* resolvePolyrhythm(bandLevels, strongestPeriod);
+  const coarsePeriod = yield* correctMetricalLevel(bandLevels, estimate);
   const onsets = yield* pickOnsets(envelope);
   return convertPeriodToBpm(yield* refinePeriod(onsets, envelope.length, coarsePeriod));
 }

@@ -3,6 +3,8 @@ import { convertBpmToPeriod, convertPeriodToBpm, FRAME_RATE } from './frames';
 import { findMaximumIndex } from './statistics';
 import { runForEachIndex, type Task } from './task';
 
+export type PeriodEstimate = { period: number; autocovariance: Float32Array };
+
 const MIN_BPM = 60;
 const MAX_BPM = 200;
 /** At 16 beats, this step moves the lag by about one frame, so no peak is skipped. */
@@ -24,12 +26,6 @@ const THIRTY_SECOND_NOTE_PENALTY = 0.25;
 const PREFERRED_BPM = 135;
 const TEMPO_PRIOR_PENALTY = 0.14;
 
-/** Below this BPM, the tempo doubles if the peak at half the period is at least half as high. */
-const SLOW_BPM = 70;
-const STRONG_PEAK_RATIO = 0.5;
-/** Only identical pulses correlate this well. Below 1 minus this value, a peak is absent. */
-const UNIFORM_PULSE_PEAK = 0.87;
-
 /**
  * The lowest comb score of a beat in 1 s of audio. It falls with the square root of the duration,
  * like the scores that noise and speech reach by chance, and is above those.
@@ -45,10 +41,6 @@ export function isDetectablePeriod(period: number): boolean {
   return period <= getCandidatePeriod(-1) && period >= getCandidatePeriod(CANDIDATE_COUNT);
 }
 
-function calculatePriorPenalty(period: number): number {
-  return TEMPO_PRIOR_PENALTY * Math.log2(convertPeriodToBpm(period) / PREFERRED_BPM) ** 2;
-}
-
 function scorePeriod(autocovariance: Float32Array, period: number): number {
   const getPeak = (beatCount: number): number =>
     getAutocorrelation(autocovariance, beatCount * period);
@@ -56,26 +48,12 @@ function scorePeriod(autocovariance: Float32Array, period: number): number {
     calculateCombScore(autocovariance, period, COMB_BEAT_COUNTS) +
     EIGHTH_NOTE_WEIGHT * Math.min(getPeak(1 / 2), MAX_EIGHTH_NOTE_PEAK) -
     THIRTY_SECOND_NOTE_PENALTY * Math.max(getPeak(1 / 8), getPeak(3 / 8)) -
-    calculatePriorPenalty(period)
+    TEMPO_PRIOR_PENALTY * Math.log2(convertPeriodToBpm(period) / PREFERRED_BPM) ** 2
   );
 }
 
-function isHalfTempo(autocovariance: Float32Array, period: number): boolean {
-  const eighthNotePeak = getAutocorrelation(autocovariance, period / 2);
-  if (convertPeriodToBpm(period) < SLOW_BPM) {
-    return eighthNotePeak >= STRONG_PEAK_RATIO * getAutocorrelation(autocovariance, period);
-  }
-  // Identical pulses with nothing between them, as from a metronome, are beats.
-  const priorGain = calculatePriorPenalty(period) - calculatePriorPenalty(period / 2);
-  return (
-    isDetectablePeriod(period / 2) &&
-    eighthNotePeak + priorGain >= UNIFORM_PULSE_PEAK &&
-    getAutocorrelation(autocovariance, period / 4) < 1 - UNIFORM_PULSE_PEAK
-  );
-}
-
-/** Returns the beat period of `envelope` to about 0.1%, or null if it has no steady beat. */
-export function* estimatePeriod(envelope: Float32Array): Task<number | null> {
+/** Returns the strongest period of `envelope` to about 0.1%, or null if it has no steady beat. */
+export function* estimatePeriod(envelope: Float32Array): Task<PeriodEstimate | null> {
   const maxLag = Math.max(...COMB_BEAT_COUNTS) * getCandidatePeriod(0);
   const autocovariance = yield* calculateAutocovariance(envelope, maxLag);
   const scores = new Float32Array(CANDIDATE_COUNT);
@@ -86,5 +64,5 @@ export function* estimatePeriod(envelope: Float32Array): Task<number | null> {
 
   const minCombScore = MIN_COMB_SCORE / Math.sqrt(envelope.length / FRAME_RATE);
   if (calculateCombScore(autocovariance, period, COMB_BEAT_COUNTS) < minCombScore) return null;
-  return isHalfTempo(autocovariance, period) ? period / 2 : period;
+  return { period, autocovariance };
 }
