@@ -76,6 +76,7 @@ test.describe('during playback', () => {
 
     await app.press('Edit markers');
     await app.press('Delete Verse');
+    await app.press('Delete');
 
     await expect(page.getByTestId('marker-tick')).toHaveCount(0);
   });
@@ -130,6 +131,52 @@ test.describe('during playback', () => {
       await expect.poll(isScreenKeptOn).toBe(expectedValue);
     }
   });
+
+  test('a double tap on a sheet button does not reach the control beneath it', async ({
+    app,
+    page,
+  }) => {
+    await app.press('Queue');
+    await app.getControl('Done').hover();
+
+    for (let tapCount = 0; tapCount < 2; tapCount += 1) {
+      await page.mouse.down();
+      await page.mouse.up();
+    }
+
+    await expect(app.getControl('Screen on', 'checkbox')).toBeChecked();
+  });
+
+  test('a slider that is held across a track change leaves the next tempo unchanged', async ({
+    app,
+    page,
+  }) => {
+    await app.getControl('Tempo', 'slider').hover();
+    await page.mouse.down();
+    await page.evaluate(() => globalThis.fourcount.playback.seekTo(74_500));
+    await expect(page.getByTestId('player-title')).toHaveText('Open Road');
+
+    await page.mouse.move(380, 660, { steps: 10 });
+    await page.mouse.up();
+
+    await expect(app.getText('Original 115 BPM → 124.2 BPM (+8%)')).toBeVisible();
+  });
+
+  for (const [choice, expectedTitle] of [
+    ['Resume', 'Open Road'],
+    ['Start over', 'First Light'],
+  ]) {
+    test(`Play on the paused playlist offers "${choice}"`, async ({ app, page }) => {
+      await app.press('Next track');
+      await app.press('Pause');
+      await app.press('Close player');
+
+      await app.press('Play Monday Step');
+      await app.press(choice);
+
+      await expect(page.getByTestId('player-title')).toHaveText(expectedTitle);
+    });
+  }
 
   test('starting another playlist asks first', async ({ app }) => {
     await app.press('Close player');

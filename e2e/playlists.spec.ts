@@ -114,6 +114,28 @@ test.describe('a playlist of three tracks', () => {
   });
 });
 
+test('a drag in a scrolled playlist moves the row by the dragged distance', async ({
+  app,
+  page,
+}) => {
+  await app.loadDemoLibrary();
+  await app.press(/^Monday Step/);
+  await page.setViewportSize({ width: 360, height: 640 });
+  await app.getControl(/^Slow Tide/).hover();
+
+  await app.dragBy(app.getControl(/^Undertow/), { y: 150, holdMs: 1000 });
+
+  await expect(app.getRows('entry-row')).toHaveText([
+    /^First/,
+    /^Open/,
+    /^Higher/,
+    /^Neon/,
+    /^Afterglow/,
+    /^Undertow/,
+    /^Slow/,
+  ]);
+});
+
 test.describe('playlist names', () => {
   test.beforeEach(({ app }) => app.createPlaylist('Café'));
 

@@ -9,12 +9,12 @@ const MACOS_PATHS = [
 
 /** Returns `CHROMIUM_PATH`, or the first Chromium or Chrome in `PATH` or macOS's applications. */
 export function findChromium(): string {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const { PATH = '', CHROMIUM_PATH } = process.env as Record<string, string | undefined>;
+  const directories = PATH.split(path.delimiter);
   const commandPaths = COMMAND_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? [...commandPaths, ...MACOS_PATHS].find(existsSync);
+  const executablePath = CHROMIUM_PATH ?? [...commandPaths, ...MACOS_PATHS].find(existsSync);
   if (executablePath === undefined) {
     throw new Error(
       `None of ${COMMAND_NAMES.join(', ')} is in PATH. Install Chromium or set CHROMIUM_PATH.`,

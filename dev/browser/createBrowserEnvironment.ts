@@ -1,4 +1,3 @@
-import { AccessibilityInfo } from 'react-native';
 import type { DevEnvironment } from '@dev/DevEnvironment';
 import { createFakeBackupFile } from '@dev/fakeBackupFile';
 import { createFakeBilling } from '@dev/fakeBilling';
@@ -15,13 +14,10 @@ import { createBrowserIncomingFiles } from './browserIncomingFiles';
 import { createBrowserKeyValueStorage } from './browserKeyValueStorage';
 import { createBrowserPlaybackEngine } from './browserPlaybackEngine';
 import { createBrowserSpeechRenderer } from './browserSpeechRenderer';
-
-// react-native-web does not implement this method.
-AccessibilityInfo.sendAccessibilityEvent = () => undefined;
-// As on a phone, a drag does not select text.
-document.body.style.userSelect = 'none';
+import { matchPhoneBehaviour } from './matchPhoneBehaviour';
 
 export async function createBrowserEnvironment(): Promise<DevEnvironment> {
+  matchPhoneBehaviour();
   const fakeStorage = createBrowserKeyValueStorage('fakes');
   const billing = createFakeBilling(fakeStorage);
   const browser = {

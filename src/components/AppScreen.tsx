@@ -7,6 +7,7 @@ import { layout } from '@/ui/layout';
 import { useOverlayHost } from '@/ui/overlay/OverlayProvider';
 import { FontScaleProvider } from '@/ui/theme/fontScale';
 import { usePalette } from '@/ui/theme/PaletteContext';
+import { TouchShield } from '@/ui/TouchShield';
 import { ToastView } from './ToastView';
 
 type AppScreenProps = {
@@ -30,6 +31,7 @@ export function AppScreen({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const { isOverlayOpen } = useOverlayHost();
+  const isInFront = isFocused && !isOverlayOpen;
 
   return (
     <KeyboardAvoidingView
@@ -43,13 +45,14 @@ export function AppScreen({
       </View>
       <View style={layout.fill}>
         {children}
-        {isFocused && !isOverlayOpen && <ToastView position={{ [toastEdge]: 4 }} />}
+        {isInFront && <ToastView position={{ [toastEdge]: 4 }} />}
       </View>
       <View
         style={[layout.screenInset, styles.footer, { paddingBottom: Math.max(insets.bottom, 12) }]}
       >
         <FontScaleProvider limit="compact">{footer}</FontScaleProvider>
       </View>
+      {isInFront && <TouchShield />}
     </KeyboardAvoidingView>
   );
 }

@@ -11,6 +11,8 @@ type ConfirmDialogProps = {
   /** Without it, the dialog confirms a deletion. */
   confirmLabel?: string;
   onConfirm: () => void;
+  /** A third choice, between cancelling and confirming. */
+  alternative?: { label: string; onPress: () => void };
   onClose: () => void;
 };
 
@@ -19,21 +21,32 @@ export function ConfirmDialog({
   description,
   confirmLabel,
   onConfirm,
+  alternative,
   onClose,
 }: ConfirmDialogProps): ReactElement {
   const { t } = useTranslation();
+
+  function closeAndRun(action: () => void): void {
+    onClose();
+    action();
+  }
+
   return (
     <Dialog title={title} onClose={onClose}>
       <AppText color="textSecondary">{description}</AppText>
       <ButtonRow>
         <Button label={t('common.cancel')} variant="tonal" onPress={onClose} />
+        {alternative && (
+          <Button
+            label={alternative.label}
+            variant="tonal"
+            onPress={() => closeAndRun(alternative.onPress)}
+          />
+        )}
         <Button
           label={confirmLabel ?? t('common.delete')}
           variant={confirmLabel === undefined ? 'destructive' : 'accent'}
-          onPress={() => {
-            onClose();
-            onConfirm();
-          }}
+          onPress={() => closeAndRun(onConfirm)}
         />
       </ButtonRow>
     </Dialog>

@@ -23,7 +23,9 @@ export function ToastView({ position }: ToastViewProps): ReactElement | null {
   return (
     <View role="alert" style={[styles.container, position, !action && styles.passive]}>
       <Card isInverse radius="row" style={[layout.row, styles.card, { borderColor: outline }]}>
-        <AppText style={layout.fill}>{message}</AppText>
+        <AppText numberOfLines={4} style={layout.fill}>
+          {message}
+        </AppText>
         {action && (
           <Chip
             label={action.label}

@@ -17,6 +17,8 @@ import { Slider } from '@/ui/Slider';
 import { MIN_TOUCH_SIZE } from '@/ui/theme/tokens';
 import { TempoStepper } from './TempoStepper';
 
+const CHEVRON_SIZE = 16;
+
 type TempoControlsProps = {
   track: Track;
   tempoPercent: number;
@@ -60,7 +62,7 @@ export function TempoControls({
             style={styles.bpmButton}
           >
             {bpmFigure}
-            <Icon name="chevronDown" size={16} color="textSecondary" />
+            <Icon name="chevronDown" size={CHEVRON_SIZE} color="textSecondary" />
           </ScalePressable>
         ) : (
           bpmFigure
@@ -116,6 +118,6 @@ export function TempoControls({
 
 const styles = StyleSheet.create({
   controls: { gap: 2 },
-  bpmButton: { flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 18 },
+  bpmButton: { flexDirection: 'row', alignItems: 'center', marginRight: -CHEVRON_SIZE },
   resetButton: { minHeight: MIN_TOUCH_SIZE },
 });

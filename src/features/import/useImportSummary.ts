@@ -20,6 +20,7 @@ export function useImportSummary(): ImportSummary {
     hasDuplicate: items.some(({ status }) => status === 'duplicate'),
   }));
   const { itemCount, finishedCount, doneCount, failedCount, hasDuplicate } = counts;
+  const skippedCount = finishedCount - doneCount - failedCount;
   const isFinished = finishedCount === itemCount;
 
   return {
@@ -31,6 +32,7 @@ export function useImportSummary(): ImportSummary {
         ? t('import.doneCount', { total: doneCount })
         : t('common.progress', { current: finishedCount, total: itemCount }),
       failedCount > 0 && t('import.failedCount', { total: failedCount }),
+      skippedCount > 0 && t('import.skippedCount', { total: skippedCount }),
       hasDuplicate && t('import.needsAnswer'),
     ),
   };

@@ -18,7 +18,7 @@ export function MiniTimerRow({ session }: MiniTimerRowProps): ReactElement {
     <MiniPlayerRow controls={<TimerPauseButton isPaused={isPaused} />}>
       <IconTile icon="timer" size={46} />
       <TitleBlock
-        title={t(`timer.phases.${phase}`)}
+        title={isPaused ? t('timer.paused') : t(`timer.phases.${phase}`)}
         subtitle={t('timer.round', { current: round, total: session.config.rounds })}
         titleLineCount={1}
       />

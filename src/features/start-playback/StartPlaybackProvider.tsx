@@ -1,19 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import {
   createContext,
-  useCallback,
   useContext,
   useMemo,
   useState,
   type ReactElement,
   type ReactNode,
 } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { PlaybackRequest, StartResult } from '@/application/playback/createPlaybackController';
 import { reportResult } from '@/application/reportResult';
-import { ConfirmDialog } from '@/components/ConfirmDialog';
+import { dismissToast } from '@/application/showToast';
 import { classifyPlaybackRequest } from '@/domain/playback/classifyPlaybackRequest';
 import { useApplication } from '@/hooks/useApplication';
+import { PlaybackPromptDialog, type PlaybackPrompt } from './PlaybackPromptDialog';
 
 type PlaybackStarter = {
   /** Asks first if the request would replace a session from another source. */
@@ -21,18 +20,14 @@ type PlaybackStarter = {
   restorePlayback: () => void;
 };
 
-type Prompt = { type: 'replace'; onConfirm: () => void } | { type: 'offline' };
-
 const PlaybackStarterContext = createContext<PlaybackStarter | null>(null);
 
 type StartPlaybackProviderProps = { children: ReactNode };
 
 export function StartPlaybackProvider({ children }: StartPlaybackProviderProps): ReactElement {
-  const { t } = useTranslation();
   const navigation = useNavigation();
   const application = useApplication();
-  const [prompt, setPrompt] = useState<Prompt | null>(null);
-  const closePrompt = useCallback(() => setPrompt(null), []);
+  const [prompt, setPrompt] = useState<PlaybackPrompt | null>(null);
 
   const starter = useMemo((): PlaybackStarter => {
     const { playback, stores } = application;
@@ -44,6 +39,8 @@ export function StartPlaybackProvider({ children }: StartPlaybackProviderProps):
     }
 
     function openPlayer(): void {
+      // An offer to undo an edit does not belong on Player.
+      if (stores.toast.getState().toast?.action) dismissToast(application);
       navigation.navigate('Player', undefined, { pop: true });
     }
 
@@ -51,15 +48,14 @@ export function StartPlaybackProvider({ children }: StartPlaybackProviderProps):
       restorePlayback: () => showResult(playback.restorePlayback(), true),
       requestPlayback: (request, { opensPlayer } = { opensPlayer: true }) => {
         const startPlayback = (): void => showResult(playback.startPlayback(request), opensPlayer);
-        switch (classifyPlaybackRequest(stores.playback.getState(), request)) {
-          case 'start':
-            return startPlayback();
-          case 'confirm':
-            return setPrompt({ type: 'replace', onConfirm: startPlayback });
-          case 'continue':
-            playback.play();
-            if (opensPlayer) openPlayer();
-        }
+        const continuePlayback = (): void => {
+          playback.play();
+          if (opensPlayer) openPlayer();
+        };
+        const type = classifyPlaybackRequest(stores.playback.getState(), request);
+        if (type === 'start') startPlayback();
+        else if (type === 'continue') continuePlayback();
+        else setPrompt({ type, startPlayback, continuePlayback });
       },
     };
   }, [application, navigation]);
@@ -67,24 +63,7 @@ export function StartPlaybackProvider({ children }: StartPlaybackProviderProps):
   return (
     <PlaybackStarterContext value={starter}>
       {children}
-      {prompt?.type === 'replace' && (
-        <ConfirmDialog
-          title={t('playback.replaceTitle')}
-          description={t('playback.replaceDescription')}
-          confirmLabel={t('playback.replaceConfirm')}
-          onConfirm={prompt.onConfirm}
-          onClose={closePrompt}
-        />
-      )}
-      {prompt?.type === 'offline' && (
-        <ConfirmDialog
-          title={t('offline.expiredTitle')}
-          description={t('errors.offlineVerificationRequired')}
-          confirmLabel={t('offline.seeAdFree')}
-          onConfirm={() => navigation.navigate('Store', { productId: 'ad_free' })}
-          onClose={closePrompt}
-        />
-      )}
+      {prompt && <PlaybackPromptDialog prompt={prompt} onClose={() => setPrompt(null)} />}
     </PlaybackStarterContext>
   );
 }

@@ -21,8 +21,13 @@ import { TapPad } from './TapPad';
 
 type TapTempoSheetProps = { track: Track; onClose: () => void };
 
-/** `bpm` is null until the user has tapped four times, halved or doubled. */
-type TapState = { tapTimesMs: number[]; bpm: number | null };
+type TapState = {
+  tapTimesMs: number[];
+  /** Null until the user has tapped four times, halved or doubled. */
+  bpm: number | null;
+  /** What was playing at the last tap. */
+  audio?: { isLoaded: boolean; audibleRate: number };
+};
 
 function isApplicableBpm(bpm: number | null): bpm is number {
   return bpm !== null && isValidOriginalBpm(bpm);
@@ -45,8 +50,15 @@ export function TapTempoSheet({ track, onClose }: TapTempoSheetProps): ReactElem
 
   function registerTap(timestampMs: number): void {
     setTapState((previous) => {
-      const timesMs = addTap(previous.tapTimesMs, timestampMs);
-      return { tapTimesMs: timesMs, bpm: calculateTappedBpm(timesMs, audibleRate) };
+      // After the track has ended, further taps follow the next track's beat.
+      if (previous.audio?.isLoaded && !isLoaded) return previous;
+      const earlierTimesMs = previous.audio?.audibleRate === audibleRate ? previous.tapTimesMs : [];
+      const timesMs = addTap(earlierTimesMs, timestampMs);
+      return {
+        tapTimesMs: timesMs,
+        bpm: calculateTappedBpm(timesMs, audibleRate),
+        audio: { isLoaded, audibleRate },
+      };
     });
   }
 

@@ -11,6 +11,7 @@ import { ImportStatusCard } from '@/features/import/ImportStatusCard';
 import { MiniPlayer } from '@/features/mini-player/MiniPlayer';
 import { NewPlaylistDialog } from '@/features/new-playlist/NewPlaylistDialog';
 import { usePlaylistLimit } from '@/features/new-playlist/usePlaylistLimit';
+import { useTags } from '@/hooks/useRecords';
 import { useSortedPlaylists } from '@/hooks/useSortedPlaylists';
 import { useContextState } from '@/hooks/useStoreState';
 import type { ScreenProps } from '@/navigation/routes';
@@ -23,7 +24,7 @@ import { PlaylistCard } from './components/PlaylistCard';
 import { PlaylistFilterBar } from './components/PlaylistFilterBar';
 import { RecoveryReport } from './components/RecoveryReport';
 import { ResumeOffer } from './components/ResumeOffer';
-import { TracksLink } from './components/TracksLink';
+import { LibraryLinks } from './components/LibraryLinks';
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElement {
   const { t } = useTranslation();
@@ -31,7 +32,11 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
   const showsBanner = useContextState(isBannerVisible);
   const runWithinPlaylistLimit = usePlaylistLimit();
   const playlists = useSortedPlaylists();
-  const [filter, setFilter] = useState(EMPTY_PLAYLIST_FILTER);
+  const tags = useTags();
+  const [selectedFilter, setFilter] = useState(EMPTY_PLAYLIST_FILTER);
+  // A selected tag can be deleted from the playlist editor.
+  const tagIds = selectedFilter.tagIds.filter((tagId) => tags.some(({ id }) => id === tagId));
+  const filter = { ...selectedFilter, tagIds };
   const [overlay, setOverlay] = useState<'newPlaylist' | 'import' | null>(null);
   const openNewPlaylist = (): void => runWithinPlaylistLimit(() => setOverlay('newPlaylist'));
 
@@ -54,7 +59,7 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>): ReactElem
             <RecoveryReport />
             <ResumeOffer />
             <OfflineReminder />
-            <TracksLink />
+            <LibraryLinks />
             <PlaylistFilterBar playlists={playlists} filter={filter} onChange={setFilter} />
           </View>
         }

@@ -26,7 +26,7 @@ export function PlayerScreen({ navigation }: ScreenProps<'Player'>): ReactElemen
   return (
     <PaletteContext value={palette}>
       <AppScreen
-        toastEdge="top"
+        toastEdge={hasTimer ? 'bottom' : 'top'}
         header={<PlayerHeader />}
         footer={
           <>

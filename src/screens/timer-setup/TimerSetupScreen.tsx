@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { reportResult } from '@/application/reportResult';
+import { offerTimerUndo } from '@/application/timer/offerTimerUndo';
 import { startTimer } from '@/application/timer/timerControls';
 import { saveTimerPreset } from '@/application/timer/timerPresets';
 import { AppScreen } from '@/components/AppScreen';
@@ -33,9 +34,10 @@ export function TimerSetupScreen({ navigation }: ScreenProps<'TimerSetup'>): Rea
   const config = parseTimerDraft(draft);
 
   function startAndOpenPlayer(): void {
-    if (config && reportResult(application, startTimer(application, config))) {
-      navigation.navigate('Player', undefined, { pop: true });
-    }
+    const { session: replacedSession } = application.stores.timer.getState();
+    if (config === null || !reportResult(application, startTimer(application, config))) return;
+    navigation.navigate('Player', undefined, { pop: true });
+    if (replacedSession) offerTimerUndo(application, replacedSession);
   }
 
   return (

@@ -40,7 +40,10 @@ export function TrackPickerScreen({ navigation, route }: ScreenProps<'TrackPicke
       avoidsKeyboard
       header={
         <NavigationHeader title={t('playlist.addTracks')}>
-          <SelectAllChip selection={selection} items={tracks} />
+          <SelectAllChip
+            selection={selection}
+            items={tracks.filter(({ id }) => !addedTrackIds.has(id))}
+          />
         </NavigationHeader>
       }
       footer={

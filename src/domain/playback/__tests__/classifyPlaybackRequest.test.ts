@@ -10,7 +10,10 @@ describe('classifyPlaybackRequest', () => {
     ['paused', null, { playlistId: 'ride' }, 'start'],
     ['playing', 'step', { playlistId: 'step' }, 'continue'],
     ['paused', 'step', { playlistId: 'step', entryId: 'current' }, 'continue'],
-    ['playing', 'step', { playlistId: 'step', entryId: 'other' }, 'start'],
+    ['playing', 'step', { playlistId: 'step', entryId: 'other' }, 'confirm'],
+    ['paused', 'step', { playlistId: 'step', entryId: 'other' }, 'start'],
+    ['paused', 'step', { playlistId: 'step' }, 'offerResume'],
+    ['playing', null, { playlistId: null, entryId: 'other' }, 'start'],
   ])(
     'while %s in playlist %s, classifies %j as %s',
     (state, playlistId, request, expectedClass) => {

@@ -10,8 +10,9 @@ import { calculateTotalDurationMs } from '@/domain/playlists/entries';
 import type { Playlist } from '@/domain/playlists/playlist';
 import { usePlaybackStarter } from '@/features/start-playback/StartPlaybackProvider';
 import { useApplication } from '@/hooks/useApplication';
-import { useResolvedEntries, useTags } from '@/hooks/useRecords';
+import { useResolvedEntries } from '@/hooks/useRecords';
 import { useStoreState } from '@/hooks/useStoreState';
+import { useTagLabels } from '@/hooks/useTagLabels';
 import { formatDuration, joinDetails } from '@/i18n/format';
 import { AppText } from '@/ui/AppText';
 import { Badge } from '@/ui/Badge';
@@ -34,7 +35,7 @@ export const PlaylistCard = memo(function PlaylistCard({
   const isLargeText = useIsLargeText();
   const { id: playlistId, name } = playlist;
   const entries = useResolvedEntries(playlist.entries);
-  const tags = useTags().filter(({ id }) => playlist.tagIds.includes(id));
+  const tagLabels = useTagLabels(playlist);
   const unavailableCount = useStoreState(
     'storageStatus',
     ({ unavailableTrackIds }) =>
@@ -68,10 +69,10 @@ export const PlaylistCard = memo(function PlaylistCard({
               {t('library.missingFiles', { count: unavailableCount })}
             </AppText>
           )}
-          {tags.length > 0 && (
+          {tagLabels.length > 0 && (
             <View style={[layout.wrappingRow, styles.tags]}>
-              {tags.map((tag) => (
-                <Badge key={tag.id} label={tag.name} />
+              {tagLabels.map((label, index) => (
+                <Badge key={index} label={label} />
               ))}
             </View>
           )}

@@ -41,6 +41,9 @@ export function MarkerBar({ track }: MarkerBarProps): ReactElement {
           isLabelHidden={track.markers.length > 1}
           onPress={createDraft}
         />
+        {track.markers.length > 0 && (
+          <Chip icon="pencil" label={t('markers.edit')} isLabelHidden onPress={openSheet} />
+        )}
         {track.markers.map((marker) => (
           <Chip
             key={marker.id}
@@ -49,9 +52,6 @@ export function MarkerBar({ track }: MarkerBarProps): ReactElement {
             onLongPress={openSheet}
           />
         ))}
-        {track.markers.length > 0 && (
-          <Chip icon="pencil" label={t('markers.edit')} isLabelHidden onPress={openSheet} />
-        )}
       </ChipRow>
       {draft && <MarkerDialog draft={draft} onClose={() => setDraft(null)} />}
       {editedTrackId !== null && (

@@ -5,6 +5,7 @@ import { useIsOwned, useSetting } from '@/hooks/useRecords';
 import { useStoreState } from '@/hooks/useStoreState';
 import { layout } from '@/ui/layout';
 import type { VinylStyle } from '@/ui/theme/skins';
+import { MIN_TOUCH_SIZE } from '@/ui/theme/tokens';
 import { CountdownPanel } from './CountdownPanel';
 import { MarkerBar } from './MarkerBar';
 import { SeekBar } from './SeekBar';
@@ -19,6 +20,7 @@ export function NowPlaying({ track, vinyl }: NowPlayingProps): ReactElement {
   const isCountdownOwned = useIsOwned('countdown');
   const isCountdownEnabled = useSetting('countdownEnabled');
   const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
   const [timelineHeight, setTimelineHeight] = useState(0);
 
   return (
@@ -27,6 +29,7 @@ export function NowPlaying({ track, vinyl }: NowPlayingProps): ReactElement {
       key={timerSession?.id}
       alwaysBounceVertical={false}
       onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      onContentSizeChange={(_, height) => setContentHeight(height)}
       contentContainerStyle={[layout.grow, layout.screenInset]}
     >
       {timerSession && <TimerCard session={timerSession} />}
@@ -36,13 +39,14 @@ export function NowPlaying({ track, vinyl }: NowPlayingProps): ReactElement {
             track={track}
             vinyl={vinyl}
             availableHeight={timerSession ? 0 : viewportHeight - timelineHeight}
+            showsRemainingTime={contentHeight - viewportHeight > MIN_TOUCH_SIZE}
           />
           <View
             style={styles.timeline}
             onLayout={({ nativeEvent }) => setTimelineHeight(nativeEvent.layout.height)}
           >
             {isCountdownOwned && isCountdownEnabled && <CountdownPanel track={track} />}
-            <SeekBar track={track} />
+            <SeekBar key={track.id} track={track} />
             <MarkerBar track={track} />
           </View>
         </>

@@ -34,6 +34,8 @@ export function TempoCard({ current }: TempoCardProps): ReactElement {
   return (
     <Card radius="largeCard" style={styles.card}>
       <TempoControls
+        // A drag ends with its entry, so that it cannot change the next one.
+        key={entry.id}
         track={track}
         tempoPercent={entry.tempoPercent}
         onChange={(tempoPercent) =>

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { offerTimerUndo } from '@/application/timer/offerTimerUndo';
 import { skipTimerPhase, stopTimer } from '@/application/timer/timerControls';
 import { TimerPauseButton } from '@/components/TimerPauseButton';
 import type { TimerSession, TimerStatus } from '@/domain/timer/timerSession';
@@ -14,26 +15,29 @@ import { layout } from '@/ui/layout';
 import { usePalette } from '@/ui/theme/PaletteContext';
 import { RADII } from '@/ui/theme/tokens';
 
-type TimerDisplayProps = TimerStatus & { roundCount: number };
+type TimerDisplayProps = TimerStatus & { session: TimerSession };
 
 /** Work has the accent colour and the other phases do not, which is visible across a studio. */
 const TimerDisplay = memo(function TimerDisplay({
   phase,
   round,
-  roundCount,
+  session,
   remainingMs,
   isPaused,
 }: TimerDisplayProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const application = useApplication();
-  const { backgroundColor, foreground } = useControlColors(phase === 'work' ? 'accent' : 'inverse');
+  const roundCount = session.config.rounds;
+  const { backgroundColor, foreground } = useControlColors(
+    phase === 'work' && !isPaused ? 'accent' : 'inverse',
+  );
 
   return (
     <View role="timer" style={[styles.card, { backgroundColor }]}>
       <View style={[layout.wrappingRow, layout.spacedRow]}>
         <AppText variant="title" color={foreground}>
-          {t(`timer.phases.${phase}`)}
+          {isPaused ? t('timer.paused') : t(`timer.phases.${phase}`)}
         </AppText>
         <AppText variant="title" color={foreground} isTabular>
           {t('timer.round', { current: round, total: roundCount })}
@@ -43,7 +47,9 @@ const TimerDisplay = memo(function TimerDisplay({
         <AppText variant="timer" color={foreground} isTabular>
           {formatDuration(remainingMs)}
         </AppText>
-        <TimerPauseButton isPaused={isPaused} variant="surface" size={56} />
+        {phase !== 'finished' && (
+          <TimerPauseButton isPaused={isPaused} variant="surface" size={56} />
+        )}
       </View>
       <View style={[layout.joinedRow, styles.footer]}>
         <View style={[layout.fill, styles.rounds]}>
@@ -59,18 +65,22 @@ const TimerDisplay = memo(function TimerDisplay({
           ))}
         </View>
         <IconButton
-          icon="skipForward"
-          isFilled
-          color={foreground}
-          label={t('timer.skipPhase')}
-          onPress={() => skipTimerPhase(application)}
-        />
-        <IconButton
           icon="square"
           isFilled
           color={foreground}
           label={t('timer.stop')}
-          onPress={() => stopTimer(application)}
+          onPress={() => {
+            stopTimer(application);
+            offerTimerUndo(application, session);
+          }}
+        />
+        <IconButton
+          icon="skipForward"
+          disabled={phase === 'finished'}
+          isFilled
+          color={foreground}
+          label={t('timer.skipPhase')}
+          onPress={() => skipTimerPhase(application)}
         />
       </View>
     </View>
@@ -80,7 +90,7 @@ const TimerDisplay = memo(function TimerDisplay({
 type TimerCardProps = { session: TimerSession };
 
 export function TimerCard({ session }: TimerCardProps): ReactElement {
-  return <TimerDisplay {...useTimerStatus(session)} roundCount={session.config.rounds} />;
+  return <TimerDisplay {...useTimerStatus(session)} session={session} />;
 }
 
 const styles = StyleSheet.create({

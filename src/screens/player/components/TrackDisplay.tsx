@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getAdjacentEntry } from '@/application/playback/selectors';
 import type { Track } from '@/domain/tracks/track';
+import { usePlaybackTime } from '@/hooks/usePlaybackTime';
 import { useContextState } from '@/hooks/useStoreState';
-import { formatEntryBpm } from '@/i18n/format';
+import { formatEntryBpm, formatRemainingDuration } from '@/i18n/format';
 import { AppText } from '@/ui/AppText';
 import { DetailLine } from '@/ui/DetailLine';
 import { layout } from '@/ui/layout';
@@ -17,10 +18,30 @@ const MIN_FULL_VINYL_SIZE = 132;
 const MAX_VINYL_SIZE = 300;
 const SPACING = 8;
 
-type TrackDisplayProps = { track: Track; vinyl: VinylStyle; availableHeight: number };
+function RemainingTime(): ReactElement {
+  const { remainingMs } = usePlaybackTime();
+  return (
+    <AppText variant="title" isTabular>
+      {formatRemainingDuration(remainingMs)}
+    </AppText>
+  );
+}
+
+type TrackDisplayProps = {
+  track: Track;
+  vinyl: VinylStyle;
+  availableHeight: number;
+  /** For when the seek bar and its labels are scrolled out of view. */
+  showsRemainingTime: boolean;
+};
 
 /** The vinyl above the title, or beside it when `availableHeight` is too small. */
-export function TrackDisplay({ track, vinyl, availableHeight }: TrackDisplayProps): ReactElement {
+export function TrackDisplay({
+  track,
+  vinyl,
+  availableHeight,
+  showsRemainingTime,
+}: TrackDisplayProps): ReactElement {
   const { t } = useTranslation();
   const textHeight = useTextStyle('title').lineHeight + useTextStyle('caption').lineHeight;
   const next = useContextState((context) => getAdjacentEntry(context, 1));
@@ -48,6 +69,7 @@ export function TrackDisplay({ track, vinyl, availableHeight }: TrackDisplayProp
           <DetailLine text={null} detail={t('player.lastTrack')} isCentered={!isCompact} />
         )}
       </View>
+      {showsRemainingTime && <RemainingTime />}
     </View>
   );
 }

@@ -1,9 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { calculateTotalDurationMs, type ResolvedEntry } from '@/domain/playlists/entries';
 import type { Playlist } from '@/domain/playlists/playlist';
-import { useTags } from '@/hooks/useRecords';
+import { useTagLabels } from '@/hooks/useTagLabels';
 import { formatDuration } from '@/i18n/format';
 import type { PlaylistOverlay } from '@/screens/playlist/playlistOverlay';
 import { AppText } from '@/ui/AppText';
@@ -16,22 +16,24 @@ type PlaylistSummaryProps = {
   playlist: Playlist;
   entries: ResolvedEntry[];
   onOpenOverlay: (overlay: PlaylistOverlay) => void;
+  children: ReactNode;
 };
 
 export function PlaylistSummary({
   playlist,
   entries,
   onOpenOverlay,
+  children,
 }: PlaylistSummaryProps): ReactElement {
   const { t } = useTranslation();
-  const tags = useTags().filter(({ id }) => playlist.tagIds.includes(id));
+  const tagLabels = useTagLabels(playlist);
   const openTags = (): void => onOpenOverlay({ type: 'tags' });
 
   return (
     <View style={[layout.column, styles.summary]}>
       <View style={layout.wrappingRow}>
-        {tags.map(({ id, name }) => (
-          <Chip key={id} label={name} variant="inverse" onPress={openTags} />
+        {tagLabels.map((label, index) => (
+          <Chip key={index} label={label} variant="inverse" onPress={openTags} />
         ))}
         <Chip icon="plus" label={t('tags.add')} onPress={openTags} />
       </View>
@@ -55,6 +57,7 @@ export function PlaylistSummary({
           <BpmProfile entries={entries} />
         </Card>
       )}
+      {children}
     </View>
   );
 }

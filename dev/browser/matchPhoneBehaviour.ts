@@ -1,0 +1,30 @@
+import { AccessibilityInfo, UIManager } from 'react-native';
+
+type LayoutCallback = (x: number, y: number, width: number, height: number) => void;
+
+function calculateLayoutOffset(element: Element | null, side: 'offsetLeft' | 'offsetTop'): number {
+  return element instanceof HTMLElement
+    ? element[side] + calculateLayoutOffset(element.offsetParent, side)
+    : 0;
+}
+
+/** Ignores scroll offsets, as on a phone. The playlist's drag and drop depends on that. */
+function measureLayout(
+  element: HTMLElement,
+  ancestor: HTMLElement,
+  _onFailure: unknown,
+  onSuccess: LayoutCallback,
+): void {
+  const x =
+    calculateLayoutOffset(element, 'offsetLeft') - calculateLayoutOffset(ancestor, 'offsetLeft');
+  const y =
+    calculateLayoutOffset(element, 'offsetTop') - calculateLayoutOffset(ancestor, 'offsetTop');
+  onSuccess(x, y, element.offsetWidth, element.offsetHeight);
+}
+
+/** Removes the differences between react-native-web and React Native that affect the app. */
+export function matchPhoneBehaviour(): void {
+  Object.assign(UIManager, { measureLayout });
+  AccessibilityInfo.sendAccessibilityEvent = () => undefined;
+  document.body.style.userSelect = 'none';
+}
