@@ -2,6 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
+import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Check from 'lucide-react-native/icons/check';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -52,6 +53,7 @@ export const ICONS = {
   arrowUp: ArrowUp,
   arrowUpDown: ArrowUpDown,
   bluetooth: Bluetooth,
+  bookmarkPlus: BookmarkPlus,
   check: Check,
   chevronDown: ChevronDown,
   chevronLeft: ChevronLeft,

@@ -36,7 +36,7 @@ export function MarkerBar({ track }: MarkerBarProps): ReactElement {
     <View style={layout.fullBleed}>
       <ChipRow>
         <Chip
-          icon="plus"
+          icon="bookmarkPlus"
           label={t('markers.add')}
           isLabelHidden={track.markers.length > 1}
           onPress={createDraft}
