@@ -138,6 +138,9 @@ test.describe('during playback', () => {
   }) => {
     await app.press('Queue');
     await app.getControl('Done').hover();
+    // With the clock paused, both taps are within the double-tap interval on any machine.
+    await page.clock.install({ time: 0 });
+    await page.clock.pauseAt(60_000);
 
     for (let tapCount = 0; tapCount < 2; tapCount += 1) {
       await page.mouse.down();

@@ -56,9 +56,18 @@ export function TrackDisplay({
         size={isCompact ? COMPACT_VINYL_SIZE : Math.floor(fullSize)}
       />
       <View style={isCompact ? layout.fill : styles.centeredText}>
-        <AppText testID="player-title" variant="title" numberOfLines={1} isCentered={!isCompact}>
-          {track.title}
-        </AppText>
+        <View style={layout.compactRow}>
+          <AppText
+            testID="player-title"
+            style={layout.fill}
+            variant="title"
+            numberOfLines={1}
+            isCentered={!isCompact}
+          >
+            {track.title}
+          </AppText>
+          {showsRemainingTime && <RemainingTime />}
+        </View>
         {next ? (
           <DetailLine
             text={t('player.nextNamed', { title: next.track.title })}
@@ -69,7 +78,6 @@ export function TrackDisplay({
           <DetailLine text={null} detail={t('player.lastTrack')} isCentered={!isCompact} />
         )}
       </View>
-      {showsRemainingTime && <RemainingTime />}
     </View>
   );
 }
