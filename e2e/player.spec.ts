@@ -142,10 +142,10 @@ test.describe('during playback', () => {
     await page.clock.install({ time: 0 });
     await page.clock.pauseAt(60_000);
 
-    for (let tapCount = 0; tapCount < 2; tapCount += 1) {
-      await page.mouse.down();
-      await page.mouse.up();
-    }
+    await app.press('Done');
+    await expect(page.getByRole('dialog')).toBeHidden();
+    await page.mouse.down();
+    await page.mouse.up();
 
     await expect(app.getControl('Screen on', 'checkbox')).toBeChecked();
   });
