@@ -73,7 +73,9 @@ export function startCueScheduler(context: AppContext): void {
     updateSchedule();
   });
   stores.timer.subscribe(updateSchedule);
-  stores.records.subscribe(updateSchedule);
+  stores.records.subscribe(({ tracks, settings }, previous) => {
+    if (tracks !== previous.tracks || settings !== previous.settings) updateSchedule();
+  });
   stores.purchases.subscribe(updateSchedule);
   startTimerLifecycle(context);
 }
