@@ -6,16 +6,11 @@ import { saveRecord } from '@/application/storage/saveRecords';
 import { ARTWORK_DIRECTORY, AUDIO_DIRECTORY } from '@/data/filePaths';
 import { FALLBACK_BPM } from '@/domain/tempo/tempo';
 import { INITIAL_TRACK_FIELDS, type Track } from '@/domain/tracks/track';
+import { writeFile } from '@/services/file-storage/writeFile';
 import { createCoverSvg } from './createCoverSvg';
 import { DEMO_PLAYLISTS, DEMO_TRACKS } from './demoLibrary';
 
 const SAMPLE_RATE = 16_000;
-
-async function writeFile({ services }: AppContext, path: string, bytes: Uint8Array): Promise<void> {
-  const writer = await services.fileStorage.openWriter(path);
-  await writer.writeBytes(bytes);
-  await writer.close();
-}
 
 async function createDemoTrack(context: AppContext, index: number): Promise<Track> {
   const { title, artist, bpm, colors } = DEMO_TRACKS[index]!;
@@ -28,8 +23,11 @@ async function createDemoTrack(context: AppContext, index: number): Promise<Trac
     { bpm, durationMs, transposition: index - 4 },
     { sampleRate: SAMPLE_RATE },
   );
-  await writeFile(context, fileUri, encodeWav(samples, SAMPLE_RATE));
-  await writeFile(context, artworkUri, new TextEncoder().encode(createCoverSvg(colors, index)));
+  const audioBytes = encodeWav(samples, SAMPLE_RATE);
+  const coverBytes = new TextEncoder().encode(createCoverSvg(colors, index));
+  const { fileStorage } = context.services;
+  await writeFile(fileStorage, fileUri, (writer) => writer.writeBytes(audioBytes));
+  await writeFile(fileStorage, artworkUri, (writer) => writer.writeBytes(coverBytes));
 
   return {
     ...INITIAL_TRACK_FIELDS,

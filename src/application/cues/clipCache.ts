@@ -2,6 +2,7 @@ import { convertBytesToSamples, convertSamplesToBytes } from '@/domain/cues/clip
 import type { CueSound } from '@/domain/cues/cue';
 import { getMaxDurationMs } from '@/domain/cues/cueVariants';
 import type { FileStorage } from '@/services/file-storage/FileStorage';
+import { writeFile } from '@/services/file-storage/writeFile';
 
 export const CUE_DIRECTORY = 'cues';
 const PARTIAL_CLIP_PATH = `${CUE_DIRECTORY}/partial.pcm`;
@@ -32,11 +33,8 @@ export async function writeClip(
   path: string,
   samples: Float32Array,
 ): Promise<void> {
-  const writer = await storage.openWriter(PARTIAL_CLIP_PATH);
-  try {
-    await writer.writeBytes(convertSamplesToBytes(samples));
-  } finally {
-    await writer.close();
-  }
+  await writeFile(storage, PARTIAL_CLIP_PATH, (writer) =>
+    writer.writeBytes(convertSamplesToBytes(samples)),
+  );
   await storage.moveFile(PARTIAL_CLIP_PATH, path);
 }

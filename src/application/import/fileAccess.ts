@@ -1,9 +1,5 @@
 import { yieldToEventLoop } from '@/domain/analysis/task';
-import type {
-  FileStorage,
-  RandomAccessReader,
-  SequentialWriter,
-} from '@/services/file-storage/FileStorage';
+import type { RandomAccessReader } from '@/services/file-storage/FileStorage';
 import type { Services } from '@/services/Services';
 
 /** Small enough that scanning one chunk takes a few milliseconds without a JIT. */
@@ -39,19 +35,5 @@ export async function readFile<Value>(
     return await read({ ...reader, readBytes });
   } finally {
     await reader.close();
-  }
-}
-
-/** Passes a writer of `path` to `write`, and closes it afterwards. */
-export async function writeFile(
-  fileStorage: FileStorage,
-  path: string,
-  write: (writer: SequentialWriter) => Promise<void>,
-): Promise<void> {
-  const writer = await fileStorage.openWriter(path);
-  try {
-    await write(writer);
-  } finally {
-    await writer.close();
   }
 }

@@ -1,5 +1,5 @@
+import { interpolateValue } from '@/domain/statistics';
 import { calculateFft } from './fft';
-import { interpolateValue } from './statistics';
 import { runForEachIndex, type Task } from './task';
 
 /** Subtracting the mean of 0.5 s, about one beat, removes changes in loudness between sections. */

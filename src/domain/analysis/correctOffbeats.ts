@@ -1,5 +1,5 @@
+import { calculateMean, findMaximumIndex, interpolateValue } from '@/domain/statistics';
 import { BAND_COUNT, type BandLevels } from './bandLevels';
-import { calculateMean, findMaximumIndex, interpolateValue } from './statistics';
 import { measureStepLevels, STEPS_PER_BEAT } from './stepLevels';
 import { runForEachIndex, type Task } from './task';
 

@@ -1,6 +1,6 @@
+import { findMaximumIndex } from '@/domain/statistics';
 import { calculateAutocovariance, calculateCombScore, getAutocorrelation } from './autocorrelation';
 import { convertBpmToPeriod, convertPeriodToBpm, FRAME_RATE } from './frames';
-import { findMaximumIndex } from './statistics';
 import { runForEachIndex, type Task } from './task';
 
 export type PeriodEstimate = { period: number; autocovariance: Float32Array };

@@ -1,6 +1,6 @@
+import { calculateQuantile } from '@/domain/statistics';
 import { clamp } from '@/domain/clamp';
 import { BEATS_PER_BLOCK } from '@/domain/countdown/beatMap';
-import { calculateQuantile } from './statistics';
 import { runForEachIndex, runInBatches, type Task } from './task';
 import { findBestPath, type TransitionModel } from './viterbi';
 

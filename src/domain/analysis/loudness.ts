@@ -1,6 +1,6 @@
+import { calculateMean } from '@/domain/statistics';
 import type { BandLevels } from './bandLevels';
 import { FRAME_RATE } from './frames';
-import { calculateMean } from './statistics';
 import { runForEachIndex, runInBatches, type Task } from './task';
 
 export type AudibleRange = {

@@ -1,7 +1,7 @@
+import { findMaximumIndex } from '@/domain/statistics';
 import { foldOnsets, type FrameRange } from './foldOnsets';
 import { FRAME_RATE } from './frames';
 import type { Onsets } from './pickOnsets';
-import { findMaximumIndex } from './statistics';
 import type { Task } from './task';
 
 /** The largest relative error of a period that comes from an autocorrelation. */

@@ -1,5 +1,5 @@
+import { calculateMean, interpolateValue } from '@/domain/statistics';
 import { BAND_COUNT, type BandLevels } from './bandLevels';
-import { calculateMean, interpolateValue } from './statistics';
 import { runForEachIndex, type Task } from './task';
 
 /** A step is a sixteenth note, the shortest note of most drum patterns. */

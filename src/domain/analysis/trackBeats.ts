@@ -1,6 +1,6 @@
+import { calculateMedian } from '@/domain/statistics';
 import { foldOnsets, PHASE_BIN_COUNT } from './foldOnsets';
 import type { Onsets } from './pickOnsets';
-import { calculateQuantile } from './statistics';
 import type { Task } from './task';
 import type { TempoCurve } from './trackTempo';
 import { findBestPath, type TransitionModel } from './viterbi';
@@ -39,7 +39,7 @@ function* scoreSegments(onsets: Onsets, tempo: TempoCurve, frameCount: number): 
 /** Spaces `beatFrames` by exactly `period`, unless that moves one of them too far. */
 function* regularizeBeats(beatFrames: number[], period: number): Task<number[]> {
   const offsets = beatFrames.map((frame, beat) => frame - beat * period);
-  const medianOffset = calculateQuantile(offsets, 0.5);
+  const medianOffset = calculateMedian(offsets);
   yield;
   const isSteady = offsets.every(
     (offset) => Math.abs(offset - medianOffset) <= MAX_ATTACK_DELAY_FRAMES,

@@ -1,8 +1,8 @@
+import { calculateMedian, interpolateValue } from '@/domain/statistics';
 import { clamp } from '@/domain/clamp';
 import { calculateAutocovariance, calculateCombScore } from './autocorrelation';
 import type { Onsets } from './pickOnsets';
 import { PERIOD_TOLERANCE, refinePeriod } from './refinePeriod';
-import { calculateQuantile, interpolateValue } from './statistics';
 import type { Task } from './task';
 import { findBestPath, type TransitionModel } from './viterbi';
 import { weightRows, type ScoreRow } from './weightRows';
@@ -65,11 +65,7 @@ export function* trackTempo(
   if (score / states.length < MIN_MEAN_COMB_SCORE) return null;
   if (!coarsePeriods.some((local) => isNear(local, expectedPeriod, MAX_PERIOD_ERROR))) return null;
 
-  const period = yield* refinePeriod(
-    onsets,
-    envelope.length,
-    calculateQuantile(coarsePeriods, 0.5),
-  );
+  const period = yield* refinePeriod(onsets, envelope.length, calculateMedian(coarsePeriods));
   // The refined period carries a steady track's beat through passages without onsets.
   const periods = coarsePeriods.map((local) =>
     isNear(local, period, PERIOD_TOLERANCE) ? period : local,

@@ -1,4 +1,4 @@
-import { findMaximumIndex } from './statistics';
+import { findMaximumIndex } from '@/domain/statistics';
 import type { Task } from './task';
 
 export type TransitionModel = {

@@ -1,4 +1,4 @@
-import { calculateMean } from './statistics';
+import { calculateMean } from '@/domain/statistics';
 import type { Task } from './task';
 
 /** The scores of one part of a track, which do not depend on its loudness. */

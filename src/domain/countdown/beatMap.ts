@@ -1,3 +1,5 @@
+import { calculateMedian } from '@/domain/statistics';
+
 export const BEATS_PER_BLOCK = 32;
 /** The median of five intervals follows a tempo change and ignores two irregular intervals. */
 const MEDIAN_RADIUS = 2;
@@ -24,12 +26,11 @@ export type BeatMap = readonly [BeatSegment, ...BeatSegment[]];
  */
 function estimateLocalBlockMs(intervalsMs: number[], index: number): number {
   const radius = Math.min(MEDIAN_RADIUS, index, intervalsMs.length - 1 - index);
-  const windowMs = intervalsMs.slice(index - radius, index + radius + 1).sort((a, b) => a - b);
-  const medianMs = windowMs[radius];
-  if (medianMs === undefined) {
+  const windowMs = intervalsMs.slice(index - radius, index + radius + 1);
+  if (radius < 0) {
     throw new RangeError(`index ${index} is out of range for ${intervalsMs.length} intervals`);
   }
-  return medianMs;
+  return calculateMedian(windowMs);
 }
 
 /**
@@ -64,7 +65,7 @@ function estimateBeatSlopeMs(blocks: Block[], index: number): number {
     const distanceBeats = (block.beatCount + nextBlock.beatCount) / 2;
     return (nextBlock.meanBeatMs - block.meanBeatMs) / distanceBeats;
   });
-  return slopesMs.sort((a, b) => a - b)[MEDIAN_RADIUS]!;
+  return calculateMedian(slopesMs);
 }
 
 /**

@@ -1,5 +1,6 @@
 import { clamp } from '@/domain/clamp';
 import { createFailure, createSuccess, type Result } from '@/domain/result';
+import { calculateMedian } from '@/domain/statistics';
 import type { Track } from '@/domain/tracks/track';
 import { clampTempoPercent, FALLBACK_BPM, type BpmRange } from './tempo';
 
@@ -33,8 +34,8 @@ export function matchTargetBpm(track: TrackTempo, targetBpm: number): TargetBpmM
 
 /** Returns the median of `actualBpms` as an integer, clamped to `usualRange` if there is one. */
 export function suggestTargetBpm(actualBpms: number[], usualRange: BpmRange | undefined): number {
-  const sortedBpms = [...actualBpms].sort((first, second) => first - second);
-  const medianBpm = Math.round(sortedBpms[Math.floor(sortedBpms.length / 2)] ?? FALLBACK_BPM);
+  const medianBpm =
+    actualBpms.length === 0 ? FALLBACK_BPM : Math.round(calculateMedian(actualBpms));
   const { minimumBpm, maximumBpm } = usualRange ?? TARGET_BPM_RANGE;
   return clamp(medianBpm, minimumBpm, maximumBpm);
 }

@@ -1,10 +1,7 @@
 import { parseDecimal } from '@/domain/text/parseDecimal';
-import { clampTimerValue, type TimerConfig } from './timerPreset';
+import { clampTimerValue, type TimerConfig, type TimerField } from './timerPreset';
 
-export const TIMER_FIELDS = ['workSec', 'restSec', 'rounds', 'prepareSec'] as const;
 const STEP_SEC = 5;
-
-export type TimerField = (typeof TIMER_FIELDS)[number];
 
 /** A timer configuration whose numbers are the text that the user typed. */
 type TimerDraft = Record<TimerField, string> & { voice: boolean };

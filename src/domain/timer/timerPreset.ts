@@ -12,6 +12,10 @@ export type TimerConfig = {
 
 export type TimerPreset = TimerConfig & { id: string; name: string };
 
+export const TIMER_FIELDS = ['workSec', 'restSec', 'rounds', 'prepareSec'] as const;
+
+export type TimerField = (typeof TIMER_FIELDS)[number];
+
 export const TIMER_RANGES = {
   workSec: { minimum: 5, maximum: 600 },
   restSec: { minimum: 0, maximum: 600 },
@@ -28,7 +32,7 @@ export const TABATA_TIMER_CONFIG: TimerConfig = {
 };
 
 /** Returns the nearest integer in the range of `field`. NaN, from unparsable input, is the minimum. */
-export function clampTimerValue(field: keyof typeof TIMER_RANGES, value: number): number {
+export function clampTimerValue(field: TimerField, value: number): number {
   const { minimum, maximum } = TIMER_RANGES[field];
   return Number.isNaN(value) ? minimum : clamp(Math.round(value), minimum, maximum);
 }
@@ -45,6 +49,6 @@ export function clampTimerConfig(config: TimerConfig): TimerConfig {
 }
 
 export function areTimerConfigsEqual(first: TimerConfig, second: TimerConfig): boolean {
-  const fields = ['workSec', 'restSec', 'rounds', 'prepareSec', 'voice'] as const;
+  const fields = [...TIMER_FIELDS, 'voice'] as const;
   return fields.every((field) => first[field] === second[field]);
 }

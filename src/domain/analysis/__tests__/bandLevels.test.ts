@@ -1,5 +1,5 @@
 import { createFilterBank } from '@/domain/analysis/bandLevels';
-import { calculateMean, findMaximumIndex } from '@/domain/analysis/statistics';
+import { calculateMean, findMaximumIndex } from '@/domain/statistics';
 import { renderNoise, renderSignal, runTask } from './testSignals';
 
 async function measureBandLevels(samples, chunkLength = samples.length) {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { parseTimerField, stepTimerField, type TimerField } from '@/domain/timer/timerDraft';
-import { TIMER_RANGES } from '@/domain/timer/timerPreset';
+import { parseTimerField, stepTimerField } from '@/domain/timer/timerDraft';
+import { TIMER_RANGES, type TimerField } from '@/domain/timer/timerPreset';
 import { AppTextInput } from '@/ui/AppTextInput';
 import { AlertText } from '@/ui/AlertText';
 import { layout } from '@/ui/layout';

@@ -14,6 +14,11 @@ export function calculateQuantile(values: number[], fraction: number): number {
   return Float64Array.from(values).sort()[Math.round(fraction * (values.length - 1))]!;
 }
 
+/** Returns the middle of the non-empty `values`, or the upper of the two middle values. */
+export function calculateMedian(values: number[]): number {
+  return calculateQuantile(values, 0.5);
+}
+
 /** Returns the first index of the largest value. */
 export function findMaximumIndex(values: ArrayLike<number>): number {
   let maximumIndex = 0;
